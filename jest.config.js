@@ -1,0 +1,29 @@
+const moduleNameMapper = {
+  '^@domain/(.*)$': '<rootDir>/supabase/functions/_shared/domain/$1',
+  '^@/(.*)$': '<rootDir>/$1',
+};
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  moduleNameMapper,
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  testMatch: ['<rootDir>/{navigation,screens,components,hooks,stores,lib}/**/*.test.{ts,tsx}'],
+});
+
+const node = (displayName, folders) => ({
+  displayName,
+  moduleNameMapper,
+  testEnvironment: 'node',
+  testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    node('node', ['supabase/functions', 'scripts', 'dev', 'bench']),
+    node('server', ['supabase/tests']),
+  ],
+};
