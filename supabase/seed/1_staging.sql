@@ -48,7 +48,7 @@ create table seed.categories (
 
 create table seed.branches (
   city public.city not null,
-  brand text,
+  brand text references seed.brands,
   branch text,
   lat double precision not null,
   lng double precision not null,

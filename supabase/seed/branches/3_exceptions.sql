@@ -29,9 +29,18 @@ from (values
   ('tokyo-lane', 'Пушкинская', '{Eel nigiri, Sweetcorn}'),
   ('bulka-kotleta', 'Лубянка', '{Chickpea burger, Fried egg}'),
   ('tamada', 'Арбатская', '{Chicken tapaka}'),
+  ('zerno', 'Трубная', '{Cardamom bun, Coconut milk}'),
+  ('nonna-rosa', 'Патриаршие пруды', '{Burrata with tomatoes}'),
+  ('kazan-ochag', 'Китай-город', '{Pumpkin samsa, Kazy sausage}'),
+  ('zakvaska', 'Смоленская', '{Almond croissant}'),
+  ('krug', 'Новослободская', '{Shrimp pizza, Cheese-stuffed}'),
   ('pechka', 'Большая Конюшенная улица', '{Meat pie}'),
   ('tokyo-lane', 'Василеостровская', '{Strawberry mochi}'),
   ('bulka-kotleta', 'Сенная площадь', '{Onion rings, Blue cheese}'),
-  ('tamada', 'Улица Рубинштейна', '{Lamb khinkali, Adjika}')
+  ('tamada', 'Улица Рубинштейна', '{Lamb khinkali, Adjika}'),
+  ('ryba-luna', 'Гостиный двор', '{Baked scallop roll}'),
+  ('koryushkin', 'Набережная Фонтанки', '{Ladoga vendace}'),
+  ('zerno', 'Литейный проспект', '{Praline croissant, Oat milk}'),
+  ('zakvaska', 'Горьковская', '{Cranberry and hazelnut rye}')
 ) as gone (brand, branch, names)
 where (branches.brand, branches.branch) = (gone.brand, gone.branch);
