@@ -12,9 +12,8 @@ export const database = connect('SUPABASE_ANON_KEY');
 const trustedDatabase = connect('SUPABASE_SERVICE_ROLE_KEY');
 
 /** A query's data. A SQL exception whose message is a refusal code is thrown as that refusal. */
-export function dataOf<T>({ data, error, status }: PostgrestSingleResponse<T>): T {
+export function dataOf<T>({ data, error }: PostgrestSingleResponse<T>): T {
   if (!error) return data;
-  if (status === 401 || status === 403) throw new Refused({ code: 'unauthorized' });
   const refusal = refusalSchema.safeParse({ code: error.message });
   throw refusal.success ? new Refused(refusal.data) : new Error(error.message, { cause: error });
 }
@@ -23,7 +22,9 @@ export function dataOf<T>({ data, error, status }: PostgrestSingleResponse<T>): 
 export async function callAsCustomer<T>(request: Request, name: string, args: object): Promise<T> {
   const authorization = request.headers.get('Authorization');
   if (!authorization) throw new Refused({ code: 'unauthorized' });
-  return dataOf(await database.rpc(name, args).setHeader('Authorization', authorization));
+  const reply = await database.rpc(name, args).setHeader('Authorization', authorization);
+  if (reply.status === 401 || reply.status === 403) throw new Refused({ code: 'unauthorized' });
+  return dataOf(reply);
 }
 
 /** Calls a SQL function that customers may not call themselves. */
