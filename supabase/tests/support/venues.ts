@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Menu, type MenuItem, menuSchema, type Venue } from '@domain/catalogue';
+import { CITY_CENTRES } from '@domain/geo';
+import { MOSCOW_OFFSET_MS } from '@domain/hours';
+
+import { sql } from './database';
+
+export type DishPlan = Pick<MenuItem, 'name' | 'price'> &
+  Partial<Omit<MenuItem, 'venueId' | 'categoryId'>> & { category?: string };
+
+export type VenuePlan = Partial<Venue> & { dishes?: DishPlan[] };
+
+export interface TestVenue extends Menu {
+  /** The item with this Russian or English name, as it was when the venue was made. */
+  dish: (name: string) => MenuItem;
+}
+
+/** Round prices, so that a test's totals can be checked by eye. */
+const STANDARD_DISHES: DishPlan[] = [
+  { name: 'Пирог', nameEn: 'Pie', price: 1000, picture: 'pie-meat' },
+  { name: 'Борщ', nameEn: 'Borscht', price: 300, picture: 'borscht' },
+  { name: 'Морс', nameEn: 'Mors', price: 100, picture: 'mors' },
+  {
+    name: 'Пицца',
+    nameEn: 'Pizza',
+    price: 500,
+    picture: 'pizza-margherita',
+    optionGroups: [
+      {
+        id: 'size',
+        title: 'Размер',
+        titleEn: 'Size',
+        required: true,
+        maxChoices: 1,
+        options: [
+          { id: 'small', name: 'Маленькая', nameEn: 'Small', priceDelta: 0 },
+          { id: 'large', name: 'Большая', nameEn: 'Large', priceDelta: 200 },
+        ],
+      },
+      {
+        id: 'extras',
+        title: 'Добавки',
+        titleEn: 'Extras',
+        required: false,
+        maxChoices: 2,
+        options: [
+          { id: 'cheese', name: 'Сыр', nameEn: 'Cheese', priceDelta: 50 },
+          { id: 'ham', name: 'Ветчина', nameEn: 'Ham', priceDelta: 70 },
+          { id: 'olives', name: 'Оливки', nameEn: 'Olives', priceDelta: 30 },
+        ],
+      },
+    ],
+  },
+];
+
+const DISH_DEFAULTS = { available: true, optionGroups: [] };
+
+const asRow = (fields: object) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name.replace(/[A-Z]/g, '_$&').toLowerCase(),
+      value,
+    ]),
+  );
+
+/** By default round the clock, with no minimum, in the centre of its city (Moscow). */
+export async function createVenue(plan: VenuePlan = {}): Promise<TestVenue> {
+  const { dishes = STANDARD_DISHES, id = randomUUID(), city = 'moscow', ...chosen } = plan;
+  const venue = { id, city, name: `Кухня ${id.slice(0, 8)}`, ...CITY_CENTRES[city], ...chosen };
+
+  const categoryIds = new Map<string, string>();
+  const items = dishes.map(({ category = 'Меню', ...dish }, sort) => {
+    const categoryId = categoryIds.get(category) ?? randomUUID();
+    categoryIds.set(category, categoryId);
+    return asRow({ id: randomUUID(), venueId: id, categoryId, sort, ...DISH_DEFAULTS, ...dish });
+  });
+  const categories = [...categoryIds].map(([title, categoryId], sort) =>
+    asRow({ id: categoryId, venueId: id, title, sort }),
+  );
+
+  const [row] = await sql.begin(async (tx) => {
+    await tx`insert into venues ${tx(asRow(venue))}`;
+    await tx`
+      insert into menu_categories (id, venue_id, title, sort)
+      select id, venue_id, title, sort
+      from jsonb_populate_recordset(null::menu_categories, ${tx.json(categories)})`;
+    const columns = tx`
+      id, venue_id, category_id, name, name_en, description, description_en, weight_g, price,
+      photo_url, picture, available, option_groups, sort`;
+    await tx`
+      insert into menu_items (${columns})
+      select ${columns} from jsonb_populate_recordset(null::menu_items, ${tx.json(items)})`;
+    return tx`select venue_menu(${id}) as menu`;
+  });
+
+  const menu = menuSchema.parse(row?.menu);
+  const dish = (name: string): MenuItem => {
+    const item = menu.items.find((one) => one.name === name || one.nameEn === name);
+    if (!item) throw new Error(`${menu.venue.name} has no dish called ${name}`);
+    return item;
+  };
+  return { ...menu, dish };
+}
+
+export async function changeVenue({ venue }: Menu, changes: Partial<Venue>): Promise<void> {
+  await sql`update venues set ${sql(asRow(changes))} where id = ${venue.id}`;
+}
+
+export async function changeDish({ id }: MenuItem, changes: Partial<MenuItem>): Promise<void> {
+  const { optionGroups } = changes;
+  const row = asRow({ ...changes, ...(optionGroups && { optionGroups: sql.json(optionGroups) }) });
+  await sql`update menu_items set ${sql(row)} where id = ${id}`;
+}
+
+/** Its orders stay. */
+export async function removeVenue({ venue }: Menu): Promise<void> {
+  await sql`delete from venues where id = ${venue.id}`;
+}
+
+/** The Moscow time of day this many hours from now, as "HH:MM". */
+export const moscowTimeIn = (hours: number): string =>
+  new Date(Date.now() + MOSCOW_OFFSET_MS + hours * 3_600_000).toISOString().slice(11, 16);
