@@ -1,5 +1,5 @@
 import { readHouses, readPlaces, readZones, STARTER_FOLDER } from '@/bench/geography/files';
-import { byStreet, houseNumber } from '@/bench/geography/streets';
+import { byStreet } from '@/bench/geography/streets';
 import { cityAt } from '@domain/zone';
 
 const zones = readZones();
@@ -32,7 +32,7 @@ describe.each([
   test('numbers the anchors of a street in rising order', () => {
     const misordered = streets.filter((anchors) =>
       anchors
-        .map(houseNumber)
+        .map(({ house }) => Number(house))
         .some((number, index, numbers) => number <= (numbers[index - 1] ?? 0)),
     );
     expect(misordered).toEqual([]);
