@@ -1,5 +1,6 @@
 -- Option groups that several brands use. A group that only one brand uses is in that brand's file.
--- An option is (id, Russian name, English name, extra rubles).
+-- An option is (id, Russian name, English name, extra rubles). The cart lists chosen options
+-- without their group's title, so each name must make sense alone.
 
 call seed.choose_one('dumpling-portion', 'Порция', 'Portion',
   ('12-pieces', '12 штук', '12 pieces', 0),
@@ -49,16 +50,16 @@ call seed.choose_up_to(3, 'burger-extras', 'Добавить в бургер', '
   ('jalapeno', 'Халапеньо', 'Jalapeños', 40),
   ('fried-egg', 'Глазунья', 'Fried egg', 50));
 
-call seed.choose_one('meal', 'Подача', 'Make it a meal',
+call seed.choose_one('meal', 'Комбо', 'Make it a meal',
   ('alone', 'Без комбо', 'On its own', 0),
   ('with-fries', 'С картофелем фри', 'With fries', 140),
   ('with-fries-cola', 'С фри и колой', 'With fries and cola', 240));
 
 call seed.choose_one('dip', 'Соус', 'Dip',
   ('ketchup', 'Кетчуп', 'Ketchup', 0),
-  ('garlic', 'Чесночный', 'Garlic', 0),
-  ('barbecue', 'Барбекю', 'Barbecue', 0),
-  ('blue-cheese', 'С голубым сыром', 'Blue cheese', 30));
+  ('garlic', 'Чесночный соус', 'Garlic dip', 0),
+  ('barbecue', 'Соус барбекю', 'Barbecue dip', 0),
+  ('blue-cheese', 'Соус блю-чиз', 'Blue cheese dip', 30));
 
 call seed.choose_up_to(3, 'pizza-toppings', 'Добавить в пиццу', 'Extra toppings',
   ('mozzarella', 'Моцарелла', 'Mozzarella', 110),
@@ -103,12 +104,12 @@ call seed.choose_one('bottle', 'Объём', 'Size',
   ('litre', '1 л', '1 l', 150));
 
 call seed.choose_one('milk', 'Молоко', 'Milk',
-  ('dairy', 'Коровье', 'Dairy milk', 0),
-  ('lactose-free', 'Безлактозное', 'Lactose-free milk', 40),
-  ('oat', 'Овсяное', 'Oat milk', 60),
-  ('coconut', 'Кокосовое', 'Coconut milk', 70));
+  ('dairy', 'Обычное молоко', 'Dairy milk', 0),
+  ('lactose-free', 'Безлактозное молоко', 'Lactose-free milk', 40),
+  ('oat', 'Овсяное молоко', 'Oat milk', 60),
+  ('coconut', 'Кокосовое молоко', 'Coconut milk', 70));
 
 call seed.choose_up_to(1, 'syrup', 'Сироп', 'Syrup',
-  ('vanilla', 'Ваниль', 'Vanilla', 40),
-  ('caramel', 'Солёная карамель', 'Salted caramel', 40),
-  ('hazelnut', 'Лесной орех', 'Hazelnut', 40));
+  ('vanilla', 'Ванильный сироп', 'Vanilla syrup', 40),
+  ('caramel', 'Карамельный сироп', 'Caramel syrup', 40),
+  ('hazelnut', 'Ореховый сироп', 'Hazelnut syrup', 40));

@@ -33,14 +33,14 @@ from (values
   ('nonna-rosa', 'Патриаршие пруды', '{Burrata with tomatoes}'),
   ('kazan-ochag', 'Китай-город', '{Pumpkin samsa, Kazy sausage}'),
   ('zakvaska', 'Смоленская', '{Almond croissant}'),
-  ('krug', 'Новослободская', '{Shrimp pizza, Cheese-stuffed}'),
+  ('krug', 'Новослободская', '{Shrimp pizza, Cheese-stuffed crust}'),
   ('pechka', 'Большая Конюшенная улица', '{Meat pie}'),
   ('tokyo-lane', 'Василеостровская', '{Strawberry mochi}'),
-  ('bulka-kotleta', 'Сенная площадь', '{Onion rings, Blue cheese}'),
+  ('bulka-kotleta', 'Сенная площадь', '{Onion rings, Blue cheese dip}'),
   ('tamada', 'Улица Рубинштейна', '{Lamb khinkali, Adjika}'),
   ('ryba-luna', 'Гостиный двор', '{Baked scallop roll}'),
   ('koryushkin', 'Набережная Фонтанки', '{Ladoga vendace}'),
   ('zerno', 'Литейный проспект', '{Praline croissant, Oat milk}'),
-  ('zakvaska', 'Горьковская', '{Cranberry and hazelnut rye}')
+  ('zakvaska', 'Горьковская', '{Cranberry rye bread}')
 ) as gone (brand, branch, names)
 where (branches.brand, branches.branch) = (gone.brand, gone.branch);

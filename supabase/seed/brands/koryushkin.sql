@@ -5,8 +5,8 @@ values ('koryushkin', 'Невский улов', 'Neva Catch', '{russian, health
 
 call seed.choose_one('fish-sauce', 'Соус', 'Sauce',
   ('lemon-butter', 'Лимонное масло', 'Lemon butter', 0),
-  ('tartare', 'Тартар', 'Tartare', 0),
-  ('caviar-cream', 'Сливочный с икрой', 'Caviar cream', 140));
+  ('tartare', 'Соус тартар', 'Tartare sauce', 0),
+  ('caviar-cream', 'Сливочный соус с икрой', 'Caviar cream', 140));
 
 call seed.category('koryushkin', 'Рыба', 'Fish',
   ('Жареная корюшка', 'Та самая, в ржаной муке, с долькой лимона', 220, 790, 'fish-fried',

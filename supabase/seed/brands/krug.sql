@@ -9,9 +9,9 @@ call seed.choose_one('pizza-size', 'Размер', 'Size',
   ('35-cm', '35 см', '35 cm', 400));
 
 call seed.choose_one('crust', 'Тесто', 'Crust',
-  ('classic', 'Пышное', 'Classic', 0),
-  ('thin', 'Тонкое', 'Thin', 0),
-  ('stuffed', 'С сырным бортом', 'Cheese-stuffed', 150));
+  ('classic', 'Пышное тесто', 'Classic crust', 0),
+  ('thin', 'Тонкое тесто', 'Thin crust', 0),
+  ('stuffed', 'С сырным бортом', 'Cheese-stuffed crust', 150));
 
 call seed.category('krug', 'Пицца', 'Pizza',
   ('Пепперони', 'Пикантная колбаса от края до края', 420, 560, 'pizza-pepperoni',

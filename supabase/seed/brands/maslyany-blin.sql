@@ -4,9 +4,9 @@ insert into seed.brands (slug, name, name_en, cuisines, open_from, open_to, min_
 values ('maslyany-blin', 'Блин да мёд', 'Blini & Honey', '{russian, sweets}', '07:30', '22:00', 500, 35, 50);
 
 call seed.choose_one('batter', 'Тесто', 'Batter',
-  ('wheat', 'Пшеничное', 'Wheat', 0),
-  ('buckwheat', 'Гречневое', 'Buckwheat', 30),
-  ('spelt', 'Из полбы', 'Spelt', 40));
+  ('wheat', 'Пшеничное тесто', 'Wheat batter', 0),
+  ('buckwheat', 'Гречневое тесто', 'Buckwheat batter', 30),
+  ('spelt', 'Тесто из полбы', 'Spelt batter', 40));
 
 call seed.category('maslyany-blin', 'Сытные блины', 'Savoury blini',
   ('Блины с красной икрой', 'Камчатская икра и холодное сливочное масло', 170, 690, 'blini-caviar',

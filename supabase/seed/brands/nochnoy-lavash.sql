@@ -4,8 +4,8 @@ insert into seed.brands (slug, name, name_en, cuisines, open_from, open_to, min_
 values ('nochnoy-lavash', 'Ночной лаваш', 'Midnight Lavash', '{burgers}', '00:00', '00:00', 400, 30, 45);
 
 call seed.choose_one('wrap-size', 'Размер', 'Size',
-  ('regular', 'Обычный', 'Regular', 0),
-  ('large', 'Большой', 'Large', 110));
+  ('regular', 'Обычная порция', 'Regular', 0),
+  ('large', 'Большая порция', 'Large', 110));
 
 call seed.choose_up_to(3, 'wrap-extras', 'Завернуть внутрь', 'Add inside',
   ('cheese', 'Сыр', 'Cheese', 50),

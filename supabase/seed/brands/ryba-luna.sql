@@ -3,9 +3,9 @@
 insert into seed.brands (slug, name, name_en, cuisines, open_from, open_to, min_order, eta_min, eta_max)
 values ('ryba-luna', 'Рыба-луна', 'Moonfish', '{japanese}', '11:00', '03:00', 900, 45, 60);
 
-call seed.choose_one('searing', 'Подача', 'Finish',
-  ('raw', 'Классическая', 'Raw', 0),
-  ('torched', 'Опалить горелкой', 'Torched', 30));
+call seed.choose_one('searing', 'Рыба', 'Fish',
+  ('raw', 'Сырая рыба', 'Raw fish', 0),
+  ('torched', 'Опалённая рыба', 'Torched fish', 30));
 
 call seed.category('ryba-luna', 'Сеты', 'Sets',
   ('Сет «Полнолуние»', 'Четыре любимых ролла, 32 штуки', 980, 2290, 'sushi-set',

@@ -4,9 +4,9 @@ insert into seed.brands (slug, name, name_en, cuisines, open_from, open_to, min_
 values ('ugolyok', 'Чёрный бык', 'Black Bull', '{burgers}', '12:00', '02:00', 1000, 45, 60);
 
 call seed.choose_one('doneness', 'Прожарка', 'Doneness',
-  ('medium', 'Средняя', 'Medium', 0),
-  ('medium-well', 'Почти полная', 'Medium well', 0),
-  ('well-done', 'Полная', 'Well done', 0));
+  ('medium', 'Средняя прожарка', 'Medium', 0),
+  ('medium-well', 'Почти полная прожарка', 'Medium well', 0),
+  ('well-done', 'Полная прожарка', 'Well done', 0));
 
 call seed.category('ugolyok', 'Бургеры', 'Burgers',
   ('Бургер «Чёрный бык»', 'Чёрная булка, мраморная говядина, вишнёвый соус', 340, 750, 'burger-black',

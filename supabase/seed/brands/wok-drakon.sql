@@ -4,10 +4,10 @@ insert into seed.brands (slug, name, name_en, cuisines, open_from, open_to, min_
 values ('wok-drakon', 'Пар и пламя', 'Steam & Flame', '{asian}', '11:00', '00:00', 700, 35, 50);
 
 call seed.choose_one('noodles', 'Лапша', 'Noodles',
-  ('egg', 'Яичная', 'Egg noodles', 0),
+  ('egg', 'Яичная лапша', 'Egg noodles', 0),
   ('udon', 'Удон', 'Udon', 0),
-  ('buckwheat', 'Гречневая', 'Buckwheat noodles', 0),
-  ('glass', 'Стеклянная', 'Glass noodles', 30));
+  ('buckwheat', 'Гречневая лапша', 'Buckwheat noodles', 0),
+  ('glass', 'Стеклянная лапша', 'Glass noodles', 30));
 
 call seed.category('wok-drakon', 'Вок', 'Wok',
   ('Вок с говядиной и чёрным перцем', 'Вырезка, сладкий лук и устричный соус', 350, 590, 'wok-beef',

@@ -13,16 +13,16 @@ call seed.choose_up_to(2, 'spreads', 'Намазать', 'Spreads',
   ('cream-cheese', 'Творожный сыр', 'Cream cheese', 80));
 
 call seed.category('zakvaska', 'Хлеб', 'Bread',
-  ('Пшеничный на закваске', 'Звонкая корка и влажный ажурный мякиш', 650, 340, 'bread-sourdough',
-   'Country sourdough', 'A crackling crust and a moist, open crumb', '{slicing}'),
+  ('Хлеб на закваске', 'Звонкая корка и влажный ажурный мякиш', 650, 340, 'bread-sourdough',
+   'Sourdough bread', 'A crackling crust and a moist, open crumb', '{slicing}'),
   ('Бородинский хлеб', 'Заварной ржаной, с солодом и кориандром', 450, 230, 'bread-rye',
    'Borodinsky bread', 'Scalded rye with malt and coriander', '{slicing}'),
   ('Багет', 'Печём каждые три часа', 260, 180, 'baguette',
    'Baguette', 'Baked every three hours', '{}'),
   ('Калач с ручкой', 'Белый, воздушный, припудренный мукой', 180, 150, 'kalach',
    'Kalach with a handle', 'White, airy and dusted with flour', '{spreads}'),
-  ('Ржаной с клюквой и фундуком', 'Плотный, хорош с сыром', 400, 320, 'bread-rye',
-   'Cranberry and hazelnut rye', 'Dense, and good with cheese', '{slicing}'));
+  ('Ржаной хлеб с клюквой', 'Плотный, с фундуком, хорош с сыром', 400, 320, 'bread-rye',
+   'Cranberry rye bread', 'Dense, with hazelnuts, and good with cheese', '{slicing}'));
 
 call seed.category('zakvaska', 'Сладкая выпечка', 'Pastries',
   ('Круассан', 'Двадцать семь слоёв на сливочном масле', 75, 190, 'croissant',
