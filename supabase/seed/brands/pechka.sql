@@ -39,7 +39,7 @@ call seed.category('pechka', 'Блины', 'Blini',
   ('Блины с брусникой', 'Кисло-сладкая северная ягода с сахаром', 200, 300, 'blini-berry',
    'Blini with lingonberries', 'Tart northern berries crushed with sugar', '{sweet-toppings}'));
 
-call seed.category('pechka', 'Горячее', 'Mains',
+call seed.category('pechka', 'Горячее и салаты', 'Mains and salads',
   ('Котлеты с пюре', 'Две домашние котлеты и пюре на сливках', 330, 490, 'cutlet-mash',
    'Rissoles with mash', 'Two home-style rissoles and creamy mash', '{}'),
   ('Голубцы в сметане', 'Говядина и рис в нежных капустных листьях', 300, 470, 'golubtsy',
@@ -47,9 +47,7 @@ call seed.category('pechka', 'Горячее', 'Mains',
   ('Жаркое в горшочке', 'Свинина, картофель и грибы, томлённые в печи', 350, 550, 'pot-roast',
    'Clay-pot roast', 'Pork, potatoes and mushrooms, slowly baked', '{}'),
   ('Курица с гречкой', 'Печёное бедро и рассыпчатая гречка с маслом', 320, 500, 'chicken-buckwheat',
-   'Chicken with buckwheat', 'Roast thigh and fluffy buttered buckwheat', '{}'));
-
-call seed.category('pechka', 'Салаты', 'Salads',
+   'Chicken with buckwheat', 'Roast thigh and fluffy buttered buckwheat', '{}'),
   ('Оливье с курицей', 'Картофель, горошек, огурцы, домашний майонез', 200, 320, 'salad-olivier',
    'Olivier salad with chicken', 'Potato, peas, pickles, house mayonnaise', '{}'),
   ('Винегрет', 'Печёная свёкла, квашеная капуста, душистое масло', 200, 250, 'salad-vinegret',
