@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Menu, type MenuItem, menuSchema, type Venue } from '@domain/catalogue';
-import { CITY_CENTRES } from '@domain/geo';
+import { CITY_CENTRES, type CityPoint, type Point } from '@domain/geo';
 import { MOSCOW_OFFSET_MS } from '@domain/hours';
 
 import { sql } from './database';
+import { EXTRAS, SIZE } from './samples';
 
 export type DishPlan = Pick<MenuItem, 'name' | 'price'> &
   Partial<Omit<MenuItem, 'venueId' | 'categoryId'>> & { category?: string };
@@ -26,31 +27,7 @@ const STANDARD_DISHES: DishPlan[] = [
     nameEn: 'Pizza',
     price: 500,
     picture: 'pizza-margherita',
-    optionGroups: [
-      {
-        id: 'size',
-        title: 'Размер',
-        titleEn: 'Size',
-        required: true,
-        maxChoices: 1,
-        options: [
-          { id: 'small', name: 'Маленькая', nameEn: 'Small', priceDelta: 0 },
-          { id: 'large', name: 'Большая', nameEn: 'Large', priceDelta: 200 },
-        ],
-      },
-      {
-        id: 'extras',
-        title: 'Добавки',
-        titleEn: 'Extras',
-        required: false,
-        maxChoices: 2,
-        options: [
-          { id: 'cheese', name: 'Сыр', nameEn: 'Cheese', priceDelta: 50 },
-          { id: 'ham', name: 'Ветчина', nameEn: 'Ham', priceDelta: 70 },
-          { id: 'olives', name: 'Оливки', nameEn: 'Olives', priceDelta: 30 },
-        ],
-      },
-    ],
+    optionGroups: [SIZE, EXTRAS],
   },
 ];
 
@@ -121,3 +98,14 @@ export async function removeVenue({ venue }: Menu): Promise<void> {
 /** The Moscow time of day this many hours from now, as "HH:MM". */
 export const moscowTimeIn = (hours: number): string =>
   new Date(Date.now() + MOSCOW_OFFSET_MS + hours * 3_600_000).toISOString().slice(11, 16);
+
+export const kmNorth = <T extends Point>(point: T, km: number): T => ({
+  ...point,
+  lat: point.lat + km / 111.195,
+});
+
+/** A point far from both cities, cleared of venues, so that a test knows all that is in range. */
+export async function emptyGround(lng: number): Promise<CityPoint> {
+  await sql`delete from venues where abs(lng - ${lng}) < 0.4`;
+  return { city: 'moscow', lat: 56, lng };
+}
