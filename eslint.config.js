@@ -1,8 +1,16 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 // Imports run one way: a layer may use only the layers after it.
-const layers = ['navigation', 'screens', 'components', 'hooks', 'stores', 'lib', 'supabase/functions'];
+const layers = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'stores',
+  'lib',
+  'supabase/functions',
+];
 const tooling = ['dev', 'scripts', 'bench', 'e2e'];
 const zones = layers.map((layer, index) => ({
   target: `./${layer}`,

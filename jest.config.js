@@ -15,6 +15,7 @@ const node = (displayName, folders) => ({
   displayName,
   moduleNameMapper,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!postgres/)'],
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
 });
 

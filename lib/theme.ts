@@ -4,6 +4,7 @@ import type { OrderStatus } from '@domain/status';
 
 export const colors = {
   forest: '#1B5E20',
+  pine: '#17481B',
   ink: '#0A0A0A',
   charcoal: '#1A1A1A',
   gold: '#F5C518',

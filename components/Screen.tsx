@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useEntrance } from '@/hooks/motion';
+import { useOnline } from '@/hooks/online';
+import { COLUMN_WIDTH } from '@/lib/theme';
+
+import { Backdrop } from './Backdrop';
+import { layout } from './layout';
+import { OfflineBanner } from './OfflineBanner';
+
+/** The room to leave above a screen's content. The offline banner takes the status bar's place. */
+export function useTopGap(): number {
+  const { top } = useSafeAreaInsets();
+  return (useOnline() ? top : 0) + 12;
+}
+
+interface Props extends PropsWithChildren {
+  /** The screen draws under the status bar, and keeps its own controls clear of it. */
+  bleeds?: boolean;
+}
+
+/** Every screen's frame: backdrop, offline banner, a centred column, and room for the keyboard. */
+export function Screen({ bleeds, children }: Props): ReactElement {
+  const online = useOnline();
+  const topGap = useTopGap();
+  const opacity = useEntrance();
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
+
+  return (
+    <Backdrop>
+      {!online && <OfflineBanner />}
+      {/* Edge-to-edge Android no longer resizes for the keyboard, so both phones pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.clip}>
+        <Animated.View
+          style={[
+            layout.fill,
+            styles.column,
+            { paddingTop: bleeds ? 0 : topGap, opacity, transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { flex: 1, overflow: 'hidden' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

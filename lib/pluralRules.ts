@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, without which Russian counts show as raw keys.
+import 'intl-pluralrules';

@@ -1,0 +1,28 @@
+export const menu = {
+  en: {
+    search: 'Search the menu',
+    showAll: 'Show the whole menu',
+    empty: 'This venue has no dishes yet',
+    favourite: 'Add to favourites',
+    unfavourite: 'Remove from favourites',
+    soldOut: 'Sold out',
+    add: 'Add',
+    required: 'Required',
+    upTo: 'Up to {{max}}',
+    chooseFirst: 'Choose first: {{group}}',
+    viewCart: 'View cart',
+  },
+  ru: {
+    search: 'Поиск по меню',
+    showAll: 'Всё меню',
+    empty: 'В этом заведении пока нет блюд',
+    favourite: 'Добавить в любимые',
+    unfavourite: 'Убрать из любимых',
+    soldOut: 'Закончилось',
+    add: 'Добавить',
+    required: 'Обязательно',
+    upTo: 'До {{max}}',
+    chooseFirst: 'Сначала выберите: {{group}}',
+    viewCart: 'Корзина',
+  },
+} as const;

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { TopBar } from '@/components/TopBar';
+import { t } from '@/lib/i18n';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+/** Only signs in. The navigator notices, and shows whatever the customer was heading for. */
+export function SignInScreen(): ReactElement {
+  const [email, setEmail] = useState('');
+  const [codeSent, setCodeSent] = useState(false);
+
+  return (
+    <Screen>
+      <TopBar title={t('auth.title')} onBack={codeSent ? () => setCodeSent(false) : undefined} />
+      {codeSent ? (
+        <CodeStep email={email} />
+      ) : (
+        <EmailStep
+          email={email}
+          onCodeSent={(address) => {
+            setEmail(address);
+            setCodeSent(true);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

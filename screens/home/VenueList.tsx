@@ -1,0 +1,89 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Awaiting, AwaitingPage } from '@/components/Awaiting';
+import { List } from '@/components/List';
+import { Placeholder } from '@/components/Placeholder';
+import { Heading } from '@/components/Text';
+import { useNow } from '@/hooks/clock';
+import { useFavouriteIds } from '@/hooks/favourites';
+import { loadMore } from '@/hooks/paging';
+import { useVenues } from '@/hooks/venues';
+import { t } from '@/lib/i18n';
+import { queryClient } from '@/lib/queryClient';
+import type { Address } from '@domain/address';
+import type { Venue } from '@domain/catalogue';
+
+import { type Choice, FilterChips } from './FilterChips';
+import { Offers } from './Offers';
+import { OrdersUnderWay } from './OrdersUnderWay';
+import { UsualDishes } from './UsualDishes';
+import { VenueCard } from './VenueCard';
+
+export const VenueList = memo(function VenueList({ address }: { address: Address }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const list = useRef<FlashListRef<Venue>>(null);
+  useScrollToTop(list);
+
+  const [choice, setChoice] = useState<Choice>({});
+  const favouriteIds = useFavouriteIds();
+  const inRange = useVenues(address).data;
+  const query = useVenues(
+    address,
+    choice.favourites ? { onlyIds: favouriteIds } : { cuisine: choice.cuisine },
+  );
+
+  const header = inRange?.total !== 0 && (
+    <>
+      <Offers />
+      <UsualDishes address={address} />
+      <FilterChips
+        cuisines={inRange?.cuisines ?? []}
+        hasFavourites={favouriteIds.length > 0}
+        choice={choice}
+        onChoose={setChoice}
+      />
+      <Heading>{t('home.nearest')}</Heading>
+    </>
+  );
+
+  const empty =
+    inRange?.total === 0 ? (
+      <Placeholder
+        picture="no-venues"
+        title={t('home.noVenues')}
+        action={{ label: t('address.change'), onPress: () => navigation.navigate('Address') }}
+      />
+    ) : (
+      <Placeholder
+        picture="no-match"
+        title={t('home.nothingMatches')}
+        message={t('home.noneInRange')}
+        action={{ label: t('home.showAll'), onPress: () => setChoice({}) }}
+      />
+    );
+
+  return (
+    <List
+      ref={list}
+      data={query.data?.venues}
+      keyExtractor={(venue) => venue.id}
+      renderItem={({ item }) => <VenueCard venue={item} address={address} now={now} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OrdersUnderWay now={now} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={query.data ? empty : <Awaiting query={query} shape="covers" />}
+      ListFooterComponent={<AwaitingPage query={query} />}
+      onEndReached={() => loadMore(query)}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ header: { gap: 12, paddingBottom: 10 } });
