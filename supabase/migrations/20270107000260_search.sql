@@ -68,10 +68,10 @@ begin
       select *, row_number() over (partition by chain order by closed, distance_m, id) as turn
       from in_range order by turn, closed, distance_m
     ), menus as (
-      -- Opening at most 40 menus keeps search flat. Each chain's best branch goes before any second.
+      -- Opening at most 30 menus keeps search flat. Each chain's best branch goes before any second.
       select * from in_turn
       where (select m.words @@ meant from private.menu_words m where m.venue_id = in_turn.id)
-      order by turn, closed, distance_m limit 40
+      order by turn, closed, distance_m limit 30
     ), dishes as (
       select distinct on (chain, dish.name) dish.*, closed, distance_m
       from menus, lateral (

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deliver } from '@/dev/backOffice';
 import { callSql } from '@/dev/clients';
 import { type Customer, signInByCode } from '@/dev/signIn';
-import { type Profile, profileSchema } from '@domain/account';
+import { pointsEntrySchema, type Profile, profileSchema } from '@domain/account';
 import { POINTS_EARN_PERCENT } from '@domain/totals';
 
 import { placeOrder } from './orders';
@@ -28,3 +28,9 @@ export async function createCustomerWithPoints(points: number): Promise<Customer
 
 export const profileOf = async ({ client }: Customer): Promise<Profile> =>
   profileSchema.parse(await callSql(client, 'my_profile'));
+
+/** Oldest first, as `['earn 500', 'spend -200']`. */
+export async function ledgerOf({ client }: Customer): Promise<string[]> {
+  const entries = pointsEntrySchema.array().parse(await callSql(client, 'points_history'));
+  return entries.map(({ kind, delta }) => `${kind} ${delta}`).reverse();
+}

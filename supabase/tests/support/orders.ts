@@ -68,3 +68,7 @@ export async function createPromo(
 export async function expirePromo(code: string): Promise<void> {
   await sql`update promo_codes set valid_until = now() - interval '1 minute' where code = ${code}`;
 }
+
+export async function orderCount({ id }: Customer): Promise<number> {
+  return (await sql`select from orders where profile_id = ${id}`).length;
+}
