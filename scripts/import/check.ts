@@ -32,6 +32,7 @@ const DAMAGED = /[\p{Cc}\p{Cs}\ufffd]|\?\?/u;
 const DATE =
   /^\d+[.-](?:янв|фев|мар|апр|май|июн|июл|авг|сен|окт|ноя|дек|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|^\d+[./]\d+[./]\d{4}|^\d{4}-\d\d-\d\d/i;
 const SETTLEMENT_TYPE = /^(?:город|пос[её]лок|деревня|пос|[гпд])[. ]+/i;
+const SUBURB_NAME = /^(?:[а-яё][а-яё\d .-]{0,59})?$/i;
 const flagSchema = z.stringbool();
 
 type CityCell = { city: City | null; otherTown: boolean; suburb: string };
@@ -61,6 +62,7 @@ function locate(record: SourceRecord): CityPoint | string {
   if (!point) return 'no position in degrees';
   const named = readCityCell(record.city);
   if (named.otherTown) return 'in another town';
+  if (!SUBURB_NAME.test(named.suburb)) return 'city not recognised';
   const city = cityNear(point);
   if (city)
     return (named.city ?? city) === city ? { city, ...point } : 'positioned in the other city';

@@ -13,7 +13,7 @@ export function runImport(usage: string, importer: Importer): void {
     if (!values.help && positionals.length === 0) throw new Error(usage);
     console.log(values.help ? usage : importer(positionals, values.out).join('\n'));
   } catch (error) {
-    console.error(`${(error as Error).message}\nNothing was imported.`);
+    console.error(`Nothing was imported.\n${(error as Error).message}`);
     process.exitCode = 1;
   }
 }

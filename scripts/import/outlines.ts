@@ -9,7 +9,7 @@ export type Border = { city: City; rings: Position[][] };
 
 /** Every phone downloads the zones, and this many points are about 130 KB. */
 const MAX_ZONE_POINTS = 4000;
-const TOLERANCES_M = [0, 2, 5, 10, 20, 50, 100];
+const TOLERANCES_M = [0, 2, 5, 10, 20, 30, 50, 100];
 const METRES_PER_DEGREE = 111_000;
 
 const toMetre = (degrees = 0): number => Number(degrees.toFixed(5));

@@ -24,7 +24,7 @@ export function locateFields(names: string[]): Record<Field, number> {
 
 const tidy = (value: unknown): string =>
   String(value ?? '')
-    .normalize('NFC')
+    .replace(/[^№]+/g, (text) => text.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .trim();

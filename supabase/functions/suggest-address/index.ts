@@ -11,7 +11,7 @@ import { suggestRequestSchema } from '../_shared/domain/suggestions.ts';
 
 const ZONES_LIFE_MS = 5 * 60_000;
 
-const gazetteer = buildGazetteer({ streets, places } as unknown as AddressList);
+const gazetteer = buildGazetteer({ streets, places } as AddressList);
 const zones = cached(ZONES_LIFE_MS, async () =>
   cityZoneSchema.array().parse(dataOf(await database.from('city_zones').select('city, polygon'))),
 );

@@ -1,7 +1,10 @@
-import type { City, CityPoint, Point } from '../_shared/domain/geo.ts';
+import type { CityPoint, Point } from '../_shared/domain/geo.ts';
 
-/** A house's label, then millionths of a degree north and east of its street's own point. */
-export type PackedHouse = [label: string, north: number, east: number];
+/**
+ * Millionths of a degree north and east of the street's own point, then the house's label. As one
+ * string, a house takes far less memory than as an array.
+ */
+export type PackedHouse = `${number} ${number} ${string}`;
 
 export type ListedStreet = CityPoint & {
   name: string;
@@ -11,7 +14,7 @@ export type ListedStreet = CityPoint & {
   anchors: PackedHouse[];
 };
 
-export type ListedPlace = Point & { city: City; kind: 'metro' | 'district'; name: string };
+export type ListedPlace = CityPoint & { kind: 'metro' | 'district'; name: string };
 
 /** The files in data/. Streets stand best known first. */
 export type AddressList = { streets: ListedStreet[]; places: ListedPlace[] };
@@ -20,13 +23,15 @@ const STEPS_PER_DEGREE = 1e6;
 const steps = (degrees: number): number => Math.round(degrees * STEPS_PER_DEGREE);
 
 export function packHouse(label: string, { lat, lng }: Point, origin: Point): PackedHouse {
-  return [label, steps(lat) - steps(origin.lat), steps(lng) - steps(origin.lng)];
+  return `${steps(lat) - steps(origin.lat)} ${steps(lng) - steps(origin.lng)} ${label}`;
 }
 
-export function unpackPoint([, north, east]: PackedHouse, origin: Point): Point {
+export function unpackHouse(house: PackedHouse, origin: Point): Point & { label: string } {
+  const [north, east, ...label] = house.split(' ');
   return {
-    lat: (steps(origin.lat) + north) / STEPS_PER_DEGREE,
-    lng: (steps(origin.lng) + east) / STEPS_PER_DEGREE,
+    label: label.join(' '),
+    lat: (steps(origin.lat) + Number(north)) / STEPS_PER_DEGREE,
+    lng: (steps(origin.lng) + Number(east)) / STEPS_PER_DEGREE,
   };
 }
 

@@ -13,6 +13,8 @@ export type Alignment = {
   entry: Entry;
   pairs: Pair[];
   house: HouseNumber | null;
+  namePhrase: number;
+  housePhrase: number;
   /** Words of the name that were not typed. */
   omitted: NameWord[];
   /** Terms that are neither in the name nor the house. */
@@ -38,20 +40,24 @@ function pairUp(entry: Entry, clues: Clue[]): Pair[] {
   return pairs;
 }
 
-/** Pairs words in any order. The house is the first spare number after the name, or else before. */
+/** Pairs words in any order. An undeclared house is the first number after the name, or else before. */
 export function align(entry: Entry, clues: Clue[]): Alignment {
   const pairs = pairUp(entry, clues);
   const spare = clues
     .map(({ term }) => term)
     .filter((term) => !pairs.some((pair) => pair.term === term));
-  const namePhrase = pairs.find(({ named }) => named.role === 'name')?.term.phrase ?? 0;
+  const namePhrase =
+    (pairs.find(({ named }) => named.role === 'name') ?? pairs[0])?.term.phrase ?? 0;
   const houseTerm =
+    spare.find(({ declared }) => declared) ??
     spare.find(({ house, phrase }) => house && phrase >= namePhrase) ??
     spare.find(({ house }) => house);
   return {
     entry,
     pairs,
     house: houseTerm?.house ?? null,
+    namePhrase,
+    housePhrase: houseTerm?.phrase ?? namePhrase,
     omitted: entry.words.filter((named) => !pairs.some((pair) => pair.named === named)),
     extra: spare.filter((term) => term !== houseTerm),
   };

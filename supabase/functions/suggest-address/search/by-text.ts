@@ -1,30 +1,13 @@
 import type { Alignment } from './align.ts';
 import type { Gazetteer } from './gazetteer.ts';
-import { housesFor, type Standing, standingOf } from './houses.ts';
+import { housesFor } from './houses.ts';
 import { interpret } from './interpret.ts';
+import { rank } from './rank.ts';
 import { entrySuggestion, houseSuggestion } from './suggestion.ts';
 import type { City } from '../../_shared/domain/geo.ts';
 import type { Suggestion, SuggestReply } from '../../_shared/domain/suggestions.ts';
 
 const MAX_SUGGESTIONS = 8;
-
-// These costs add to the judge's. A listed house settles a close call between streets, but never
-// outweighs a name that was typed in full.
-const HOUSE_COST: Record<Standing, number> = {
-  listed: 0,
-  numberListed: 3,
-  plausible: 13,
-  pastTheEnd: 17,
-};
-const HOUSE_AT_PLACE_COST = 30;
-const OTHER_CITY_COST = { chosen: 22, typed: 60 };
-// Beside a good fit, a much poorer one is only noise.
-const MAX_COST_SPREAD = 29;
-
-function houseCost({ entry, house }: Alignment): number {
-  if (!house) return 0;
-  return entry.kind === 'street' ? HOUSE_COST[standingOf(entry, house)] : HOUSE_AT_PLACE_COST;
-}
 
 function suggestionsFor({ entry, house }: Alignment): Suggestion[] {
   if (!house || entry.kind !== 'street') return [entrySuggestion(entry)];
@@ -48,24 +31,10 @@ export function searchByText(
   chosen?: City | null,
 ): SuggestReply {
   const { query, matches, otherTown } = interpret(gazetteer, text);
-  const city = query.city ?? chosen;
-  const cityCost = ({ entry }: Alignment): number =>
-    city && entry.city !== city ? OTHER_CITY_COST[query.city ? 'typed' : 'chosen'] : 0;
-  const bestCost = matches.reduce(
-    (best, { cost, alignment }) => Math.min(best, cost + cityCost(alignment)),
-    Infinity,
-  );
-  const groups = matches
-    .filter(({ cost }) => cost <= bestCost + MAX_COST_SPREAD)
-    .map(({ cost, alignment }) => ({
-      alignment,
-      cost: cost + cityCost(alignment) + houseCost(alignment),
-    }))
-    .sort((a, b) => a.cost - b.cost || a.alignment.entry.rank - b.alignment.entry.rank)
-    .slice(0, MAX_SUGGESTIONS)
-    .map(({ alignment }) => suggestionsFor(alignment));
+  const preference = { city: query.city ?? chosen ?? null, typed: query.city !== null };
+  const best = rank(matches, preference).slice(0, MAX_SUGGESTIONS);
   return {
-    suggestions: shareLines(groups),
+    suggestions: shareLines(best.map(suggestionsFor)),
     outsideZone: otherTown,
     ...(query.apartment && { apartment: query.apartment }),
   };

@@ -1,5 +1,5 @@
 import { distanceM, type Point } from '../../_shared/domain/geo.ts';
-import { type ListedStreet, pointBetween, unpackPoint } from '../list.ts';
+import { type ListedStreet, pointBetween, unpackHouse } from '../list.ts';
 import { housesOf } from './houses.ts';
 
 // Surveyed houses further apart than this say nothing of what lies between them.
@@ -7,16 +7,14 @@ const MAX_SURVEYED_LINK_M = 600;
 
 const reaches = new WeakMap<ListedStreet, number>();
 
-/** A distance from the street's own point that none of its houses exceeds. */
+/** How far the street's furthest house is from its own point. Every pin asks this of every street. */
 export function reachM(street: ListedStreet): number {
   let reach = reaches.get(street);
   if (reach === undefined) {
-    let [south, west] = [0, 0];
-    for (const house of street.houses.concat(street.anchors)) {
-      south = Math.min(south, -Math.abs(house[1]));
-      west = Math.min(west, -Math.abs(house[2]));
-    }
-    reach = distanceM(street, unpackPoint(['', south, west], street));
+    reach = [...street.houses, ...street.anchors].reduce(
+      (furthest, house) => Math.max(furthest, distanceM(street, unpackHouse(house, street))),
+      0,
+    );
     reaches.set(street, reach);
   }
   return reach;

@@ -1,4 +1,4 @@
-import { type CityPoint, distanceM } from '../../_shared/domain/geo.ts';
+import { distanceM, type Point } from '../../_shared/domain/geo.ts';
 import { groupBy } from '../group.ts';
 import type { AddressList, ListedPlace, ListedStreet } from '../list.ts';
 import { buildVocabulary, type Vocabulary } from './vocabulary.ts';
@@ -39,27 +39,39 @@ const NAMING_KINDS: WordKind[] = [
 
 /** Splits "Шушары, Ростовская улица (Славянка)" into the street's own name and what locates it. */
 function splitName(name: string): { own: string; localities: string[] } {
-  const [, before, own = name, after] = /^(?:([^,]+), *)?(.+?)(?: *\((.+)\))?$/.exec(name) ?? [];
+  const [, before, own = name, after] = /^(?:([^,]+), *)?([^(]+)(?: \((.+)\))?$/.exec(name) ?? [];
   return { own, localities: [before, after].filter((part) => part !== undefined) };
 }
 
-function nameWords(name: string, type: string, wordsOf: (text: string) => Word[]): NameWord[] {
-  const { own, localities } = splitName(name);
-  const words = wordsOf(own);
-  const naming = NAMING_KINDS.find((kind) => words.some((word) => word.kind === kind));
-  const roleOf = ({ kind, text }: Word): Role =>
-    kind === naming && text !== 'улица' ? 'name' : kind;
-  return [
-    ...words.map((word) => ({ word, role: roleOf(word) })),
-    ...wordsOf(type).map((word) => ({ word, role: 'type' as const })),
-    ...localities.flatMap(wordsOf).map((word) => ({ word, role: 'locality' as const })),
-  ];
+/** Equal words are one object, so that they can be compared and looked up by identity. */
+function wordsOf(text: string, known: Map<string, Word>): Word[] {
+  return splitWords(text).map((spelling) => {
+    const word = known.get(spelling) ?? toWord(spelling);
+    known.set(spelling, word);
+    return word;
+  });
 }
 
-function nearestDistrict(point: CityPoint, places: ListedPlace[]): string | null {
+function nameWords(name: string, kind: Entry['kind'], known: Map<string, Word>): NameWord[] {
+  const { own, localities } = splitName(name);
+  const words = wordsOf(own, known);
+  const naming = NAMING_KINDS.find((wanted) => words.some((word) => word.kind === wanted));
+  const named = words.map((word): NameWord => ({
+    word,
+    role: word.kind === naming && word.text !== 'улица' ? 'name' : word.kind,
+  }));
+  for (const locality of localities) {
+    for (const word of wordsOf(locality, known)) named.push({ word, role: 'locality' });
+  }
+  if (kind !== 'street') {
+    for (const word of wordsOf(PLACE_TYPES[kind], known)) named.push({ word, role: 'type' });
+  }
+  return named;
+}
+
+function nearestName(point: Point, places: ListedPlace[]): string | null {
   let nearest = { name: null as string | null, metres: Infinity };
   for (const place of places) {
-    if (place.kind !== 'district' || place.city !== point.city) continue;
     const metres = distanceM(point, place);
     if (metres < nearest.metres) nearest = { name: place.name, metres };
   }
@@ -67,38 +79,33 @@ function nearestDistrict(point: CityPoint, places: ListedPlace[]): string | null
 }
 
 function tellTwinsApart(streets: Entry[], places: ListedPlace[]): void {
+  const districts = places.filter(({ kind }) => kind === 'district');
   for (const twins of groupBy(streets, ({ city, name }) => [city + splitName(name).own]).values()) {
     if (twins.length === 1) continue;
     for (const twin of twins) {
-      twin.district = splitName(twin.name).localities[0] ?? nearestDistrict(twin, places);
+      twin.district = splitName(twin.name).localities[0] ?? nearestName(twin, districts);
     }
   }
 }
 
 /** Indexes the names of a list. Houses stay packed until their street is asked for. */
 export function buildGazetteer(list: AddressList): Gazetteer {
-  const words = new Map<string, Word>();
-  const wordsOf = (name: string): Word[] =>
-    splitWords(name).map((text) => {
-      const word = words.get(text) ?? toWord(text);
-      words.set(text, word);
-      return word;
-    });
-  const entries = [
-    ...list.streets.map((street) => ({ ...street, kind: 'street' as const })),
-    ...list.places.map((place) => ({ ...place, houses: [], anchors: [] })),
-  ].map(({ kind, city, name, lat, lng, houses, anchors }, rank): Entry => {
-    const named = nameWords(name, PLACE_TYPES[kind], wordsOf);
-    return { kind, city, name, lat, lng, houses, anchors, rank, district: null, words: named };
+  const known = new Map<string, Word>();
+  const entries = [...list.streets, ...list.places].map((listed, rank): Entry => {
+    const { city, name, lat, lng } = listed;
+    const kind = 'kind' in listed ? listed.kind : 'street';
+    const { houses, anchors } = 'kind' in listed ? { houses: [], anchors: [] } : listed;
+    const words = nameWords(name, kind, known);
+    return { kind, city, name, lat, lng, houses, anchors, words, rank, district: null };
   });
   const streets = entries.filter(({ kind }) => kind === 'street');
   tellTwinsApart(streets, list.places);
   return {
     streets,
-    vocabulary: buildVocabulary([...words.values()]),
+    vocabulary: buildVocabulary([...known.values()]),
     entriesByWord: groupBy(entries, (entry) =>
       entry.words.filter(({ role }) => role !== 'type').map(({ word }) => word),
     ),
-    sounds: new Set([...words.values()].map(({ sound }) => sound)),
+    sounds: new Set([...known.values()].map(({ sound }) => sound)),
   };
 }

@@ -1,5 +1,5 @@
 import type { Point } from '../../_shared/domain/geo.ts';
-import { type ListedStreet, type PackedHouse, pointBetween, unpackPoint } from '../list.ts';
+import { type ListedStreet, type PackedHouse, pointBetween, unpackHouse } from '../list.ts';
 import { houseLabel, type HouseNumber, type HousePart, parseHouse } from '../text/house-number.ts';
 
 export type House = Point & { label: string; number: number; exact: boolean };
@@ -14,8 +14,8 @@ export const leadingNumber = (label: string): number => Number(/\d+/.exec(label)
 /** A street's houses and anchors, in the order of their numbers. */
 export function housesOf(street: ListedStreet): House[] {
   const unpack = (house: PackedHouse, exact: boolean): House => {
-    const { lat, lng } = unpackPoint(house, street);
-    return { label: house[0], number: leadingNumber(house[0]), lat, lng, exact };
+    const { label, lat, lng } = unpackHouse(house, street);
+    return { label, number: leadingNumber(label), lat, lng, exact };
   };
   const houses =
     unpacked.get(street) ??

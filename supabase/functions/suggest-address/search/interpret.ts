@@ -1,4 +1,5 @@
 import type { Gazetteer } from './gazetteer.ts';
+import { SERIOUS_DOUBT } from './judge.ts';
 import { findMatches, type Match } from './matches.ts';
 import { inOtherLayout } from '../text/keyboard.ts';
 import { parseQuery, type Query, type Term } from '../text/query.ts';
@@ -6,10 +7,9 @@ import { soundOf } from '../text/spelling.ts';
 import { otherTownTerms } from '../text/towns.ts';
 import { toWord } from '../text/words.ts';
 
-export type Interpretation = { query: Query; matches: Match[]; otherTown: boolean };
+type Interpretation = { query: Query; matches: Match[]; otherTown: boolean };
 
-// A fit with less doubt than a slip in a word needs no second opinion.
-const CONVINCING_DOUBT = 25;
+const MAX_RESPACINGS = 2;
 const MIN_HALF_LETTERS = 3;
 const MAX_COMPOUND_LETTERS = 30;
 
@@ -56,12 +56,13 @@ function doubtOf({ matches: [best], otherTown }: Interpretation): number {
 /** Reads text as typed or, where that fits poorly, respaced or in the other keyboard layout. */
 export function interpret(gazetteer: Gazetteer, text: string): Interpretation {
   let best = interpretQuery(gazetteer, parseQuery(text));
-  if (doubtOf(best) <= CONVINCING_DOUBT) return best;
+  if (doubtOf(best) < SERIOUS_DOUBT) return best;
   for (const query of [
-    ...respaced(best.query, gazetteer),
+    ...respaced(best.query, gazetteer).slice(0, MAX_RESPACINGS),
     ...inOtherLayout(text).map(parseQuery),
   ]) {
     const other = interpretQuery(gazetteer, query);
+    if (other.otherTown && best.matches.length > 0) continue;
     if (doubtOf(other) < doubtOf(best)) best = other;
   }
   return best;

@@ -4,16 +4,23 @@ import { judge, type Verdict } from './judge.ts';
 import { surroundingsOf } from './surroundings.ts';
 import { lookUp } from './vocabulary.ts';
 import type { Term } from '../text/query.ts';
+import { suburbTerms } from '../text/towns.ts';
 
 export type Match = Verdict & { alignment: Alignment };
 
+const MAX_STREETS_OF_TYPE = 400;
+
 function cluesOf(terms: Term[], { vocabulary }: Gazetteer): Clue[] {
   const numbers = terms.filter(({ word, house }) => house || word?.kind === 'ordinal');
+  const suburbs = suburbTerms(terms);
   return terms.map((term) => {
     // In "3 Парковая 9" the closing number can only be the house.
     const closing = term.house && numbers.length > 1 && term === terms.at(-1);
-    const readings = term.word && !closing ? lookUp(vocabulary, term.word, term.open) : new Map();
-    return { term, readings };
+    if (!term.word || closing) return { term, readings: new Map() };
+    const readings = lookUp(vocabulary, term.word, term.open);
+    if (term.open || !suburbs.includes(term)) return { term, readings };
+    // The town of Пушкин is no short form of Пушкинская.
+    return { term, readings: new Map([...readings].filter(([, likeness]) => likeness === 'same')) };
   });
 }
 
@@ -31,12 +38,21 @@ function candidatesFor(clues: Clue[], { entriesByWord }: Gazetteer): Set<Entry> 
   return candidates;
 }
 
+/** The best-known embankments, say, for someone who has so far typed only "набережная". */
+function streetsOfType([clue, ...others]: Clue[], { streets }: Gazetteer): Entry[] {
+  if (!clue || clue.readings.size === 0 || others.length > 0) return [];
+  return streets
+    .filter(({ words }) => words.some(({ word }) => clue.readings.has(word)))
+    .slice(0, MAX_STREETS_OF_TYPE);
+}
+
 /** Every entry that the terms may name, closest fit first. */
 export function findMatches(gazetteer: Gazetteer, terms: Term[]): Match[] {
   const clues = cluesOf(terms, gazetteer);
   const around = surroundingsOf(clues, gazetteer);
   const matches: Match[] = [];
-  for (const entry of candidatesFor(clues, gazetteer)) {
+  const candidates = candidatesFor(clues, gazetteer);
+  for (const entry of candidates.size > 0 ? candidates : streetsOfType(clues, gazetteer)) {
     const alignment = align(entry, clues);
     const verdict = judge(alignment, around);
     if (verdict) matches.push({ alignment, ...verdict });

@@ -38,7 +38,7 @@ const START = sticky(`(?:(?:${HOUSE}|(${PLOT})|(${BLOCK}|[кk]))[ .]*)?(${DIGITS
 const PARTS: [Joint, RegExp][] = [
   [' к', marked(BLOCK, '[кk]')],
   [' с', marked(STRUCTURE, '[сsc]')],
-  [' лит', sticky(`[ ,.(]*(?:${LITERA})[ ."«]*(${LETTER}\\d?)${WORD_END}`)],
+  [' лит', sticky(`[ ,.(]*(?:${LITERA})[ ."«]*(?!ер|er)(${LETTER}{1,2}\\d?)${WORD_END}`)],
   ['/', sticky(`(?: ?[/\\\\] ?|[.,])(${DIGITS})(?!${ORDINAL_ENDING})`)],
   ['-', sticky(`-(${DIGITS})(?!${ORDINAL_ENDING})`)],
   ['', sticky(`[-/]?(${LETTER})(?:${WORD_END}|(?=${NEXT_PART}))`)],

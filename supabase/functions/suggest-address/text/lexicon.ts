@@ -51,7 +51,7 @@ const MEANINGS: Record<Exclude<WordKind, 'name'>, string[]> = {
     'микрорайон мкр мкрн мкр-н м-н',
     'квартал кв-л',
     'километр км',
-    'метро м metro subway station',
+    'метро м metro subway',
     'район р-н р-он district',
   ],
   ordinal: ORDINALS.map((spellings, index) => `${index + 1} ${spellings}`),
@@ -70,7 +70,8 @@ const MEANINGS: Record<Exclude<WordKind, 'name'>, string[]> = {
   filler: `город гор г city поселок пос п пгт поселение деревня дер территория тер округ имени им
     дом д house корпус корп кор строение литера литер лит квартира кв станция острова стороны
     россия рф российская федерация russia russian federation цао сао свао вао ювао юао юзао зао
-    сзао на в у и около рядом the of near`.split(/\s+/),
+    сзао вн муниципальный административный федерального значения на в у и около рядом the of
+    near station`.split(/\s+/),
 };
 
 export type Sense = { kind: WordKind; meaning: string };

@@ -6,6 +6,8 @@ import { CITIES, type City } from '../../_shared/domain/geo.ts';
 export type Term = {
   word: Word | null;
   house: HouseNumber | null;
+  /** The text itself calls this number the house: "д. 7", or Zelenograd's "корп. 706". */
+  declared: boolean;
   /** Commas and house numbers cut an address into phrases, counted from 0. */
   phrase: number;
   /** The text ends here, so the customer may still be typing it. */
@@ -32,15 +34,32 @@ const CITY_NAMES: Record<City, RegExp> = {
 const FLAT = whole(
   '(?:квартира|кв|апартаменты|апарт|офис|оф|kvartira|kv|apartment|apt|flat|office|ofis)[ .:#]*(?:no[ .]*)?(\\d{1,5}\\p{L}?)(?!\\d)',
 );
-const WAY_IN = 'подъезд|под|парадная|этаж|эт|домофон|код|помещение|пом|комната|комн|entrance|floor';
+const WAY_IN =
+  'подъезд|под|парадная|этаж|эт|домофон|код|помещение|помещ|пом|комната|комн|entrance|floor';
 // Only after a house number, since Парадная is also a street.
 const DIRECTIONS = whole(
   `(?<=\\d.*)(?:${WAY_IN})[ .:#]*\\d[\\p{L}\\d]*` +
     `|(?<=\\d\\D+)\\d+(?:${ORDINAL_ENDING})? (?:${WAY_IN})(?![ .:#]*\\d)`,
 );
+// Not block В, but a flat whose number is yet to be typed.
+const BARE_FLAT = /, ?(?:кв|kv)\.?$|(?<!\p{L})(?:кв|kv)\.$/gu;
 const PHONE_OR_POSTCODE = /(?:\+7|\b8)[ (-]*\d{3}[ )-]*\d{3}[ -]?\d\d[ -]?\d\d|\d{5,}/g;
-const OLD_ARBAT = whole('(?:старый|star[yij]+|old) (арбат|arbat)');
+const OTHER_NAMES: [RegExp, string][] = [
+  [whole('(?:старый|star[yij]+|old) (?:арбат|arbat)'), 'арбат'],
+  [whole('петродворец|peterhof'), 'петергоф'],
+  [whole('(1812|1905) ?[гg]'), '$1 года'],
+  [whole('ст[. ]+м(?:етро)?'), 'метро'],
+  [/(?<!\p{L})ст(?=[. ]+\p{L})/gu, 'стар'],
+  [whole('ленинград(?=,)'), 'спб'],
+  [whole('kronstadt'), 'кронштадт'],
+  [whole('red square'), 'красная площадь'],
+  [whole('palace(?= square| embankment)'), 'дворцовая'],
+];
 const PHRASE_BREAK = /[,;()]/;
+const FIRST_ZELENOGRAD_BLOCK = 100;
+
+const declares = (opening: string, { prefix, number }: HouseNumber): boolean =>
+  /^\D/.test(opening) && (prefix !== 'к' || number >= FIRST_ZELENOGRAD_BLOCK);
 
 function readTerms(text: string): Term[] {
   const terms: Term[] = [];
@@ -58,6 +77,7 @@ function readTerms(text: string): Term[] {
     terms.push({
       word: at === word.end ? toWord(word.text) : null,
       house: house?.house ?? null,
+      declared: house !== null && declares(word.text, house.house),
       phrase,
       open: at === text.length,
     });
@@ -68,12 +88,18 @@ function readTerms(text: string): Term[] {
 
 /** Takes the city, flat, postcode and directions out of an address, and cuts the rest into terms. */
 export function parseQuery(typed: string): Query {
-  const text = prepare(typed).trim().replace(OLD_ARBAT, '$1');
-  const [flat] = text.matchAll(FLAT);
-  const rest = [PHONE_OR_POSTCODE, FLAT, DIRECTIONS, ...Object.values(CITY_NAMES)].reduce(
-    (left, pattern) => left.replace(pattern, ';'),
-    text,
+  const text = OTHER_NAMES.reduce(
+    (left, [other, listed]) => left.replace(other, listed),
+    prepare(typed),
   );
+  const [flat] = text.matchAll(FLAT);
+  const rest = [
+    PHONE_OR_POSTCODE,
+    FLAT,
+    BARE_FLAT,
+    DIRECTIONS,
+    ...Object.values(CITY_NAMES),
+  ].reduce((left, pattern) => left.replace(pattern, ';'), text);
   return {
     terms: readTerms(rest),
     city: CITIES.find((city) => text.search(CITY_NAMES[city]) >= 0) ?? null,

@@ -1,19 +1,23 @@
 /**
  * How many letters must be added, dropped, changed or swapped with a neighbour to turn one word
- * into the other. It gives up, returning `limit + 1`, as soon as that is more than `limit`.
+ * into the other, from the given offsets on. Past `limit` it gives up and returns `limit + 1`.
  */
-export function slipsBetween(typed: string, listed: string, limit: number): number {
-  if (Math.abs(typed.length - listed.length) > limit) return limit + 1;
-  if (typed === listed) return 0;
+export function slipsBetween(a: string, b: string, limit: number, inA = 0, inB = 0): number {
+  if (Math.abs(a.length - inA - (b.length - inB)) > limit) return limit + 1;
+  while (inA < a.length && a[inA] === b[inB]) {
+    inA += 1;
+    inB += 1;
+  }
+  if (inA >= a.length && inB >= b.length) return 0;
   if (limit === 0) return 1;
-  let at = 0;
-  while (typed[at] === listed[at]) at += 1;
-  const skipping = (inTyped: number, inListed: number): number =>
-    slipsBetween(typed.slice(at + inTyped), listed.slice(at + inListed), limit - 1);
-  const swapped = typed[at] === listed[at + 1] && typed[at + 1] === listed[at];
-  return (
-    1 + Math.min(skipping(1, 1), skipping(1, 0), skipping(0, 1), swapped ? skipping(2, 2) : limit)
+  const swapped = a[inA] === b[inB + 1] && a[inA + 1] === b[inB];
+  const rest = Math.min(
+    slipsBetween(a, b, limit - 1, inA + 1, inB + 1),
+    slipsBetween(a, b, limit - 1, inA + 1, inB),
+    slipsBetween(a, b, limit - 1, inA, inB + 1),
+    swapped ? slipsBetween(a, b, limit - 1, inA + 2, inB + 2) : limit,
   );
+  return 1 + rest;
 }
 
 /** The letters of a word in one alphabet, as a bit each. */
@@ -23,9 +27,9 @@ export function letterSet(word: string): number {
   return letters;
 }
 
-/** A quick test that rules out most words: each letter that the other word lacks takes a slip. */
-export function lacksAtMost(count: number, typedLetters: number, listedLetters: number): boolean {
-  let lacking = typedLetters & ~listedLetters;
-  for (let slip = 0; slip < count; slip += 1) lacking &= lacking - 1;
-  return lacking === 0;
+const withoutOne = (letters: number): number => letters & (letters - 1);
+
+/** Quickly rules out the words more than two slips away: each letter they lack takes one. */
+export function sharingLetters<T extends { letters: number }>(letters: number, words: T[]): T[] {
+  return words.filter((word) => withoutOne(withoutOne(letters & ~word.letters)) === 0);
 }

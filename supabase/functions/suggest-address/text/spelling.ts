@@ -13,6 +13,8 @@ const SOUND_RULES: [RegExp, string][] = [
   [/w/g, 'v'],
   [/x/g, 'ks'],
   [/shch|sch|shh/g, 'sh'],
+  [/stein/g, 'shtein'],
+  [/tch/g, 'ch'],
   [/kh/g, 'h'],
   [/t[szc](?!h)/g, 'c'],
   [/i+[eo]/g, 'e'],
@@ -20,6 +22,8 @@ const SOUND_RULES: [RegExp, string][] = [
 ];
 
 export const isCyrillic = (text: string): boolean => /[а-я]/.test(text);
+
+const WORD_WITH_LATIN = /(?<![а-я])[а-я]*\p{Script=Latin}\p{L}*/gu;
 
 const inOneAlphabet = (word: string): string =>
   isCyrillic(word)
@@ -34,8 +38,10 @@ export function normalise(text: string): string {
     .replace(/[\p{M}\p{Cf}'’`ʹʺ]/gu, '')
     .replace(/ё/g, 'е')
     .replace(/[\p{Pd}−]/gu, '-')
-    .replace(/\s+/g, (gap) => (gap.includes('\n') ? ', ' : ' '))
-    .replace(/\p{L}+/gu, inOneAlphabet);
+    .trim()
+    .replace(/\n/g, ', ')
+    .replace(/\s+/g, ' ')
+    .replace(WORD_WITH_LATIN, inOneAlphabet);
 }
 
 export function toLatin(word: string): string {

@@ -2,7 +2,7 @@ const names = (list: string): string[] => list.split(/,\s*/);
 
 /** Towns and villages that are part of Moscow or St. Petersburg and have streets of their own. */
 export const SERVED_TOWNS = names(`Зеленоград, Троицк, Щербинка, Коммунарка, Внуково, Кокошкино,
-  Колпино, Кронштадт, Kronstadt, Пушкин, Павловск, Петергоф, Peterhof, Петродворец, Ломоносов,
+  Колпино, Кронштадт, Пушкин, Павловск, Петергоф, Ломоносов,
   Сестрорецк, Зеленогорск, Красное Село, Стрельна, Шушары, Парголово, Металлострой, Репино`);
 
 const AROUND_MOSCOW = `Подмосковье, Апрелевка, Балашиха, Барвиха, Бронницы, Видное, Волоколамск,

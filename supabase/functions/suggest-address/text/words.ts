@@ -1,8 +1,9 @@
 import { type Sense, sensesOf, type WordKind } from './lexicon.ts';
-import { isCyrillic, normalise, soundOf } from './spelling.ts';
+import { isCyrillic, normalise, soundOf, toLatin } from './spelling.ts';
 
 export type Word = {
   text: string;
+  latin: string;
   sound: string;
   cyrillic: boolean;
   kind: WordKind;
@@ -17,10 +18,11 @@ const WORD = new RegExp(`(\\d+)(?:${ORDINAL_ENDING})?|(\\p{L}+)([-/]\\p{L}+)?`, 
 const ISLAND_OR_SIDE = /(?<![\p{L}\d])(?:([вv])[. ]+([оo])|([пp])[. ]+([сs]))(?![\p{L}\d])/gu;
 
 export function toWord(text: string): Word {
-  const sound = soundOf(text);
+  const latin = toLatin(text);
+  const sound = soundOf(latin);
   const senses = sensesOf(sound);
   const kind = /^\d/.test(text) ? 'ordinal' : (senses[0]?.kind ?? 'name');
-  return { text, sound, cyrillic: isCyrillic(text), kind, senses };
+  return { text, latin, sound, cyrillic: isCyrillic(text), kind, senses };
 }
 
 /** Normalises text, and closes up В.О. and П.С. so that each reads as one word. */
