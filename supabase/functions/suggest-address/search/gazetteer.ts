@@ -22,6 +22,7 @@ export type Gazetteer = {
   streets: Entry[];
   vocabulary: Vocabulary;
   entriesByWord: Map<Word, Entry[]>;
+  streetsByType: Map<Word, Entry[]>;
   sounds: Set<string>;
 };
 
@@ -106,6 +107,10 @@ export function buildGazetteer(list: AddressList): Gazetteer {
     entriesByWord: groupBy(entries, (entry) =>
       entry.words.filter(({ role }) => role !== 'type').map(({ word }) => word),
     ),
+    streetsByType: groupBy(streets, ({ words }) => {
+      const type = words.find(({ role }) => role === 'type');
+      return type ? [type.word] : [];
+    }),
     sounds: new Set([...known.values()].map(({ sound }) => sound)),
   };
 }

@@ -39,11 +39,11 @@ function candidatesFor(clues: Clue[], { entriesByWord }: Gazetteer): Set<Entry> 
 }
 
 /** The best-known embankments, say, for someone who has so far typed only "набережная". */
-function streetsOfType([clue, ...others]: Clue[], { streets }: Gazetteer): Entry[] {
-  if (!clue || clue.readings.size === 0 || others.length > 0) return [];
-  return streets
-    .filter(({ words }) => words.some(({ word }) => clue.readings.has(word)))
-    .slice(0, MAX_STREETS_OF_TYPE);
+function streetsOfType([clue, ...others]: Clue[], { streetsByType }: Gazetteer): Entry[] {
+  if (!clue || others.length > 0) return [];
+  return [...clue.readings.keys()].flatMap(
+    (word) => streetsByType.get(word)?.slice(0, MAX_STREETS_OF_TYPE) ?? [],
+  );
 }
 
 /** Every entry that the terms may name, closest fit first. */
