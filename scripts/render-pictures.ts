@@ -10,7 +10,14 @@ import { compose, type Picture } from './pictures/compose';
 import { writeContactSheet } from './pictures/contact-sheet';
 import lastRendered from './pictures/rendered.json';
 
-const WEBP = { quality: 80, alphaQuality: 90, effort: 6, smartSubsample: true };
+const WEBP = {
+  preset: 'photo',
+  quality: 76,
+  alphaQuality: 90,
+  effort: 5,
+  smartSubsample: true,
+  smartDeblock: true,
+} as const;
 
 const asset = (file: string): string => path.join(__dirname, '../assets', file);
 

@@ -6,19 +6,7 @@ import { brandCovers, type Cover, cuisineCovers } from './brands/covers';
 import { marks } from './brands/marks';
 import type { Picture } from './compose';
 import { dishes } from './dishes';
-import {
-  across,
-  type Art,
-  box,
-  type Dish,
-  down,
-  fingerprint,
-  GLOWS,
-  grounded,
-  lit,
-  outward,
-  oval,
-} from './kit';
+import { type Art, box, type Dish, fingerprint, GLOWS, grounded, lit, outward, oval } from './kit';
 
 const mapValues = <From, To>(
   record: Record<string, From>,
@@ -33,27 +21,12 @@ function drawingOf(key: string): Art {
 }
 
 /** Opacities that ease out, so the glow has no visible rim. */
-const FALLOFF = ['FF', 'FA', 'EE', 'D8', 'B4', '84', '4C', '1A', '00'];
+const FALLOFF = 'FF FF FF FF FF FC F6 EE E0 CC B2 94 72 4E 2A 0E 00'.split(' ');
 
 const glowing = (color: string, rx: number, ry: number): Art => [
   box(0, 0, 1000, 1000, 0, colors.pictureEdge),
   oval(0, 0, rx, ry, outward(...FALLOFF.map((opacity) => color + opacity))),
 ];
-
-/** Takes what is left of the glow down to the edge colour, on all four sides of a dish. */
-const EDGE_FADE = ['FF', 'FF', 'D8', '98', '58', '28', '0C', ...Array<string>(13).fill('00')];
-const vignette = [across, down].map((direction) =>
-  box(
-    0,
-    0,
-    480,
-    480,
-    0,
-    direction(
-      ...[...EDGE_FADE, ...EDGE_FADE.toReversed()].map((opacity) => colors.pictureEdge + opacity),
-    ),
-  ),
-);
 
 const square = (size: number, art: Art, artSize = size, backdrop?: Art): Picture => ({
   width: size,
@@ -63,12 +36,12 @@ const square = (size: number, art: Art, artSize = size, backdrop?: Art): Picture
 });
 
 const dishPicture = ({ glow, art }: Dish): Picture =>
-  square(480, grounded(art), 404, [glowing(glow, 290, 290), vignette]);
+  square(480, grounded(art), 404, glowing(glow, 240, 240));
 
 const coverPicture = ([glow, left, middle, right]: Cover): Picture => ({
   width: 900,
   height: 400,
-  backdrop: glowing(GLOWS[glow], 620, 360),
+  backdrop: glowing(GLOWS[glow], 560, 320),
   figures: [
     { art: grounded(drawingOf(left)), width: 256, height: 220, x: -276, y: 22, position: 'bottom' },
     { art: grounded(drawingOf(right)), width: 256, height: 220, x: 276, y: 22, position: 'bottom' },

@@ -27,11 +27,9 @@ export const kalach = (crust: string): Art => [
       shape(LOAF + HOLE, crust),
       blurred(
         1,
-        times(7, (i) =>
-          at(0, -10, line('M-9-50C2-54-2-74 10-80', '#A8560080', 2.5), 1, i * 25 - 75),
-        ),
+        times(7, (i) => at(0, -10, line('M-9-50C2-54-2-74 10-80', '#D88A00', 2.5), 1, i * 25 - 75)),
       ),
-      blurred(2, line('M-86 10Q-70-4-46-8M86 10Q70-4 46-8', '#A8560090', 4)),
+      blurred(2, line('M-86 10Q-70-4-46-8M86 10Q70-4 46-8', '#D07C00', 4)),
       blurred(8, line('M-90 66Q0 116 94 56', '#C26A0080', 20)),
       shine(-18, 2, 36, 6, -6),
     ),

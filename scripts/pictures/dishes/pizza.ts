@@ -1,9 +1,11 @@
 import {
   type Area,
+  around,
   type Art,
   at,
   ball,
   basil,
+  big,
   blurred,
   board,
   box,
@@ -18,6 +20,7 @@ import {
   dot,
   down,
   drizzle,
+  fade,
   type Family,
   glossy,
   grain,
@@ -61,7 +64,7 @@ const cheese = plump(
   1.5,
   mottled('#EE9A2A', dot(0, 0, 73, '#FFD968'), rosette(13, dot(0, 65, 14, '#FFD968'))),
 );
-const big = (piece: Art): Art => at(0, 0, piece, 1.25);
+
 const ham = box(0, 0, 19, 16, 3, ball('#EE8C86'));
 const prosciutto = [
   stretch(0.48, 0.5, puddle(ball('#DD5F5C'))),
@@ -88,7 +91,7 @@ const pizza = (sauce: string, ...toppings: Art[]): Art =>
 export const pepperoniPizza: Art = pizza(
   RED_SAUCE,
   cheese,
-  strew(17, TOP, salami),
+  glossy(1.8, around(10, [0, 0, 60, 60], big(salami)), around(4, [0, 0, 24, 24], big(salami))),
   scatter(22, TOP, herb),
 );
 
@@ -103,7 +106,9 @@ export const pizzas: Family = {
     'red',
     pizza(
       RED_SAUCE,
-      strew(10, TOP, melted('#FFF6DA', 0.34)),
+      cheese,
+      fade(0.85, blurred(2, scatter(9, TOP, melted(RED_SAUCE, 0.3)))),
+      strew(8, TOP, melted('#FFF6DA', 0.32)),
       strew(6, TOP, tomato),
       strew(7, TOP, big(basil)),
     ),

@@ -53,7 +53,7 @@ export const leaf = (color: string, size = 1): Art =>
 export const basil: Art = leaf('#3E9B35');
 export const sesame: Art = grain('#FFF3D2');
 export const pepper: Art = grain('#33211A', 1.6);
-export const herb: Art = line('M-3 1L0 0 3-2M0 0L2 2.5', '#3B8F2C', 2);
+export const herb: Art = shape('M-3.4 1L-1.6-1.8 0-.8 2.6-2.4 3.2.4.8 2.2Z', '#3F962C');
 export const scallion: Art = [
   oval(0, 0, 3.6, 2.8, '#D9F0A8'),
   ring(0, 0, 3.6, 2.8, '#4DA832', 1.9),

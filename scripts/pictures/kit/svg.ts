@@ -53,6 +53,8 @@ export const at = (x: number, y: number, art: Art, scale = 1, turn = 0): Art => 
   '</g>',
 ];
 
+export const big = (art: Art, scale = 1.25): Art => at(0, 0, art, scale);
+
 export const stretch = (x: number, y: number, art: Art): Art => [
   `<g transform="scale(${x} ${y})">`,
   art,
