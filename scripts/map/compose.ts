@@ -3,13 +3,22 @@ import { simplify } from '@turf/simplify';
 import { AREA_KINDS, type FeatureKind, type MapFile, packPath } from '@/components/map/web/mapFile';
 import type { Point } from '@domain/geo';
 
-import { alongBank, type River, smooth, stretch } from './curves';
+import { alongBank } from './banks';
+import { smooth, stretch } from './curves';
+import { runOn } from './junctions';
 import { gap, toGlobe, toPlane, type Vector } from './plane';
 import type { Sources } from './sources';
 
-const TOLERANCE_DEGREES = 0.00001;
-/** An outline with no more corners than this is a block or a building, and keeps them sharp. */
-const BLOCK_CORNERS = 7;
+const TOLERANCE_DEGREES = 0.000015;
+/** A park with no more corners than this fills a city block, and keeps them sharp. */
+const BLOCK_CORNERS = 6;
+
+interface Stroke {
+  kind: FeatureKind;
+  name: string;
+  width?: number;
+  curve: Vector[];
+}
 
 /** Joins legs end to end, turning each street to start where the course has got to. */
 function join(legs: Vector[][]): Vector[] {
@@ -25,7 +34,8 @@ function join(legs: Vector[][]): Vector[] {
 function shape(kind: FeatureKind, course: Vector[]): Vector[] {
   if (!AREA_KINDS.some((area) => area === kind)) return smooth(course);
   const outline = [...course, ...course.slice(0, 1)];
-  return kind !== 'water' && course.length <= BLOCK_CORNERS ? outline : smooth(outline);
+  const angular = kind === 'landmark' || (kind === 'park' && course.length <= BLOCK_CORNERS);
+  return angular ? outline : smooth(outline);
 }
 
 function thin(points: Point[]): Point[] {
@@ -35,13 +45,7 @@ function thin(points: Point[]): Point[] {
   return coordinates.map(([lng = 0, lat = 0]) => ({ lat, lng }));
 }
 
-export function composeMap({ sketch, houses, places }: Sources, origin: Point): MapFile {
-  const file: MapFile = {};
-  function add(kind: FeatureKind, name: string, curve: Vector[], widthM?: number) {
-    const path = packPath(thin(curve.map((at) => toGlobe(at, origin))));
-    (file[kind] ??= []).push({ name: name || undefined, widthM: widthM || undefined, path });
-  }
-
+function drawShapes({ sketch, houses }: Sources, origin: Point): Stroke[] {
   const streets = new Map<string, Vector[]>();
   for (const house of houses) {
     streets.set(house.street, [...(streets.get(house.street) ?? []), toPlane(house, origin)]);
@@ -53,28 +57,37 @@ export function composeMap({ sketch, houses, places }: Sources, origin: Point): 
     return anchors;
   }
 
-  const rivers: River[] = [];
-  const roadsByStreet = new Map<string, Vector[]>();
-  const strokes = sketch.map((row) => ({
-    ...row,
-    curve: shape(row.kind, join(row.course.map(pointsOf))),
-  }));
-  for (const { kind, width, course, curve } of strokes) {
-    if (kind === 'river') rivers.push({ widthM: width, course: curve });
-    for (const leg of course) if (typeof leg === 'string') roadsByStreet.set(leg, curve);
-  }
+  const sketched = sketch
+    .filter(({ name }) => !streets.has(name))
+    .map((row) => ({ ...row, curve: shape(row.kind, join(row.course.map(pointsOf))) }));
+  const rivers = sketched.filter(({ kind }) => kind === 'river');
 
-  for (const [name, anchors] of streets) {
+  const listed = [...streets].flatMap(([name, anchors]): Stroke[] => {
     const [start, end] = [anchors[0], anchors.at(-1)];
-    if (!start || !end || gap(start, end) === 0) continue;
-    const road = roadsByStreet.get(name);
+    if (!start || !end || gap(start, end) === 0) return [];
+    const road = sketched.find(({ course }) => course.includes(name));
     const bank = name.includes('набережная') ? alongBank(anchors, rivers) : null;
-    const curve = road ? stretch(road, [start, end]) : (bank ?? smooth(join([anchors])));
+    const curve = road ? stretch(road.curve, [start, end]) : (bank ?? smooth(join([anchors])));
     // "Пушкин, Садовая улица" is already in Pushkin on a map.
-    add('street', name.replace(/^.*, /, ''), curve);
-  }
+    return [{ kind: 'street', name: name.replace(/^.*, /, ''), curve }];
+  });
+  return [...listed, ...sketched];
+}
 
-  for (const { kind, name, curve, width } of strokes) add(kind, name, curve, width);
-  for (const place of places) add(place.kind, place.name, [toPlane(place, origin)]);
+export function composeMap(sources: Sources, origin: Point): MapFile {
+  const strokes: Stroke[] = [
+    ...drawShapes(sources, origin),
+    ...sources.places.map((place) => ({ ...place, curve: [toPlane(place, origin)] })),
+  ];
+  const curvesOf = (...kinds: FeatureKind[]) =>
+    strokes.filter(({ kind }) => kinds.includes(kind)).map(({ curve }) => curve);
+  const [roads, rivers] = [curvesOf('street', 'avenue', 'highway'), curvesOf('river')];
+
+  const file: MapFile = {};
+  for (const { kind, name, width, curve } of strokes) {
+    const whole = kind === 'street' ? runOn(curve, roads, rivers) : curve;
+    const path = packPath(thin(whole.map((at) => toGlobe(at, origin))));
+    (file[kind] ??= []).push({ name: name || undefined, widthM: width || undefined, path });
+  }
   return file;
 }

@@ -19,7 +19,7 @@ export const toGlobe = ({ x, y }: Vector, origin: Point): Point => ({
   lng: origin.lng + x / metresEast(origin),
 });
 
-export const gap = (a: Vector, b: Vector): number => Math.hypot(b.x - a.x, b.y - a.y);
+export const gap = (a: Vector, b: Vector): number => Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
 
 /** The unit vector from one point to another, or nought between a point and itself. */
 export function heading(from: Vector, to: Vector): Vector {

@@ -2,7 +2,7 @@ import { type Bounds, bounds } from 'leaflet';
 
 import { colors, tint } from '@/lib/theme';
 
-import { featuresAt } from './features';
+import { type Feature, featuresAt, isThroughRoad } from './features';
 import type { FeatureKind } from './mapFile';
 
 /** Something to paint on every tile that its bounds reach, in the world's pixels. */
@@ -18,6 +18,7 @@ interface Coat {
   line?: number;
   fromZoom?: number;
   dash?: number[];
+  only?: (feature: Feature, zoom: number) => boolean;
 }
 
 /** From the bottom up. */
@@ -32,10 +33,11 @@ const COATS: Coat[] = [
   { kind: 'landmark', color: tint(colors.gold, 0.22), line: 1, fromZoom: 12 },
   { kind: 'rail', color: colors.mapStreet, line: 1.5, fromZoom: 12, dash: [6, 5] },
   { kind: 'boulevard', color: tint(colors.forest, 0.45), line: 13 },
-  { kind: 'street', color: colors.mapStreet, line: 2.6, fromZoom: 10 },
-  { kind: 'avenue', color: colors.mapHighway, line: 3.4 },
-  { kind: 'boulevard', color: colors.mapHighway, line: 3.4 },
-  { kind: 'highway', color: colors.mapHighway, line: 5.5 },
+  { kind: 'street', color: colors.mapStreet, line: 2.6, fromZoom: 11 },
+  { kind: 'street', color: colors.mapStreet, line: 4, only: isThroughRoad },
+  { kind: 'avenue', color: colors.mapHighway, line: 4 },
+  { kind: 'boulevard', color: colors.mapHighway, line: 4 },
+  { kind: 'highway', color: colors.mapHighway, line: 6 },
 ];
 
 /** Lines grow more slowly than the map does, to stay visible far out and slim close in. */
@@ -43,24 +45,26 @@ const LINE_GROWTH = 1.38;
 
 export function groundAt(zoom: number): Drawing[] {
   return COATS.filter(({ fromZoom = 0 }) => zoom >= fromZoom).flatMap(
-    ({ kind, color, line, dash }) =>
-      featuresAt(kind, zoom).map((feature): Drawing => {
-        const width = feature.width + (line ?? 0) * LINE_GROWTH ** (zoom - 14);
-        return {
-          bounds: bounds(
-            feature.bounds.getTopLeft().subtract([width, width]),
-            feature.bounds.getBottomRight().add([width, width]),
-          ),
-          paint(canvas, corner) {
-            canvas.beginPath();
-            for (const { x, y } of feature.pixels) canvas.lineTo(x - corner.x, y - corner.y);
-            canvas.fillStyle = canvas.strokeStyle = color;
-            canvas.lineWidth = width;
-            canvas.setLineDash(dash ?? []);
-            if (line) canvas.stroke();
-            else canvas.fill();
-          },
-        };
-      }),
+    ({ kind, color, line, dash, only }) =>
+      featuresAt(kind, zoom)
+        .filter((feature) => only?.(feature, zoom) ?? true)
+        .map((feature): Drawing => {
+          const width = feature.width + (line ?? 0) * LINE_GROWTH ** (zoom - 14);
+          return {
+            bounds: bounds(
+              feature.bounds.getTopLeft().subtract([width, width]),
+              feature.bounds.getBottomRight().add([width, width]),
+            ),
+            paint(canvas, corner) {
+              canvas.beginPath();
+              for (const { x, y } of feature.pixels) canvas.lineTo(x - corner.x, y - corner.y);
+              canvas.fillStyle = canvas.strokeStyle = color;
+              canvas.lineWidth = width;
+              canvas.setLineDash(dash ?? []);
+              if (line) canvas.stroke();
+              else canvas.fill();
+            },
+          };
+        }),
   );
 }

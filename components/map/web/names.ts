@@ -1,79 +1,22 @@
 import { bounds } from 'leaflet';
 
-import { placeName } from '@/lib/placeName';
 import { colors } from '@/lib/theme';
+import type { City } from '@domain/geo';
 
 import { type Feature, featuresAt } from './features';
 import type { Drawing } from './ground';
-import { type FeatureKind, LINE_KINDS } from './mapFile';
+import { caption, type Lettering, LETTERINGS, wrap } from './lettering';
+import { LINE_KINDS } from './mapFile';
 import { Room, type Spot, spotsAlong } from './spots';
 
-interface Lettering {
-  kind: FeatureKind;
-  color: string;
-  font: string;
-  shows: (zoom: number, feature: Feature) => boolean;
-}
-
-const FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif';
-const PLAIN = `12px ${FAMILY}`;
-const ITALIC = `italic ${PLAIN}`;
-const BOLD = `600 ${PLAIN}`;
 const LINE_HEIGHT = 14;
-const REPEAT_APART = 380;
-const METRO_RADIUS = 6.5;
-
-const isLarge = (_: number, { bounds }: Feature) => bounds.getSize().x + bounds.getSize().y > 110;
-
-/** In the order in which they get room. */
-const LETTERINGS: Lettering[] = [
-  { kind: 'landmark', color: colors.goldLight, font: PLAIN, shows: (zoom) => zoom >= 13 },
-  { kind: 'highway', color: colors.muted, font: BOLD, shows: (zoom) => zoom < 14 },
-  { kind: 'water', color: colors.sky, font: ITALIC, shows: isLarge },
-  { kind: 'district', color: colors.muted, font: BOLD, shows: (zoom) => zoom >= 10 && zoom < 14 },
-  {
-    kind: 'street',
-    color: colors.muted,
-    font: PLAIN,
-    shows: (zoom, { rank }) => zoom >= 13 && rank < 40,
-  },
-  { kind: 'metro', color: colors.text, font: BOLD, shows: (zoom) => zoom >= 14 },
-  { kind: 'river', color: colors.sky, font: ITALIC, shows: (_, { width }) => width > 4 },
-  { kind: 'park', color: colors.success, font: ITALIC, shows: isLarge },
-  {
-    kind: 'street',
-    color: colors.muted,
-    font: PLAIN,
-    shows: (zoom, { rank }) => zoom >= 14 && rank >= 40,
-  },
-  { kind: 'avenue', color: colors.muted, font: PLAIN, shows: (zoom) => zoom >= 14 },
-  { kind: 'highway', color: colors.muted, font: BOLD, shows: (zoom) => zoom >= 14 },
-];
-
-const SHORT_FORMS = {
-  улица: 'ул.',
-  переулок: 'пер.',
-  проспект: 'пр.',
-  набережная: 'наб.',
-  площадь: 'пл.',
-  Большая: 'Б.',
-  Малая: 'М.',
-  район: '',
+const REPEAT_APART = 340;
+const METRO_RADIUS = 6;
+/** Moscow's metro sign is red, and St. Petersburg's blue. */
+const METRO_LOOKS: Record<City, { fill: string; rim: string }> = {
+  moscow: { fill: colors.badge, rim: colors.badge },
+  spb: { fill: colors.mapWater, rim: colors.sky },
 };
-const shortForms = new Map(Object.entries(SHORT_FORMS));
-
-function shorten(name: string): string {
-  return name.replace(/\S+/g, (word) => shortForms.get(word) ?? word).trim();
-}
-
-/** Breaks a long name at the space nearest its middle. */
-function wrap(text: string): string[] {
-  const offMiddle = (index: number) => Math.abs(index - text.length / 2);
-  const [space] = [...text.matchAll(/ /g)].sort((a, b) => offMiddle(a.index) - offMiddle(b.index));
-  return space && text.length > 13
-    ? [text.slice(0, space.index), text.slice(space.index + 1)]
-    : [text];
-}
 
 function drawingAt(
   spot: Spot,
@@ -92,11 +35,13 @@ function drawingAt(
   };
 }
 
-function paintMetroMark(canvas: CanvasRenderingContext2D) {
+function paintMetroMark(canvas: CanvasRenderingContext2D, city: City) {
   canvas.beginPath();
   canvas.arc(0, 0, METRO_RADIUS, 0, 2 * Math.PI);
-  canvas.fillStyle = colors.badge;
+  canvas.fillStyle = METRO_LOOKS[city].fill;
   canvas.fill();
+  canvas.strokeStyle = METRO_LOOKS[city].rim;
+  canvas.stroke();
   canvas.strokeStyle = colors.text;
   canvas.lineWidth = 1.3;
   canvas.stroke(new Path2D('M-3.4 2.4 L-1.8 -2.8 L0 1.2 L1.8 -2.8 L3.4 2.4'));
@@ -106,7 +51,7 @@ function paintName(canvas: CanvasRenderingContext2D, lines: string[], { font, co
   canvas.font = font;
   canvas.fillStyle = color;
   canvas.strokeStyle = colors.mapLand;
-  canvas.lineWidth = 3;
+  canvas.lineWidth = 3.5;
   lines.forEach((line, index) => {
     const y = (index - (lines.length - 1) / 2) * LINE_HEIGHT;
     canvas.strokeText(line, 0, y);
@@ -123,25 +68,27 @@ function spotsAt({ bounds }: Feature, shifts: number[]): Spot[] {
 export function namesAt(zoom: number, ruler: CanvasRenderingContext2D): Drawing[] {
   const room = new Room();
   const mark = { text: '', length: 2 * METRO_RADIUS, height: 10, apart: 0 };
-  const drawings = (zoom >= 13 ? featuresAt('metro', zoom) : [])
-    .flatMap((station) => spotsAt(station, [0]))
-    .filter((spot) => room.claim(spot, mark))
-    .map((spot) => drawingAt(spot, METRO_RADIUS, paintMetroMark));
+  const drawings = (zoom >= 13 ? featuresAt('metro', zoom) : []).flatMap((station) =>
+    spotsAt(station, [0])
+      .filter((spot) => room.claim(spot, mark))
+      .map((spot) =>
+        drawingAt(spot, METRO_RADIUS + 1, (canvas) => paintMetroMark(canvas, station.city)),
+      ),
+  );
 
   for (const lettering of LETTERINGS) {
-    const { kind, font, shows } = lettering;
+    const { kind, font, only, zooms: [from, to = Infinity] = [0] } = lettering;
+    if (zoom < from || zoom > to) continue;
     const runsAlong = LINE_KINDS.some((line) => line === kind);
     const air = kind === 'district' ? 30 : 2;
     ruler.font = font;
     for (const feature of featuresAt(kind, zoom)) {
-      if (!feature.name || !shows(zoom, feature)) continue;
-      const text = placeName(
-        kind === 'street' || kind === 'district' ? shorten(feature.name) : feature.name,
-      );
+      if (!feature.name || only?.(feature, zoom) === false) continue;
+      const text = caption(kind, feature.name);
       const lines = runsAlong ? [text] : wrap(text);
       const length = Math.max(...lines.map((line) => ruler.measureText(line).width));
       const height = lines.length * LINE_HEIGHT;
-      const clear = height / 2 + 2 * METRO_RADIUS;
+      const clear = height / 2 + 2 * METRO_RADIUS + 1;
       const spots = runsAlong
         ? spotsAlong(feature.pixels, length)
         : spotsAt(feature, kind === 'metro' ? [clear, -clear] : [0, clear, -clear]);

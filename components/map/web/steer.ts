@@ -1,6 +1,6 @@
 import { type Map as LeafletMap, latLngBounds } from 'leaflet';
 
-import { CITY_CENTRES, type Point } from '@domain/geo';
+import { CITY_CENTRES, distanceM, type Point } from '@domain/geo';
 
 import { boxOf, CAMERA_MS } from '../camera';
 import type { Camera, CityMapProps } from '../contract';
@@ -14,17 +14,22 @@ export interface Steering {
 type Reports = Required<Pick<CityMapProps, 'onDragStart' | 'onDragEnd'>>;
 
 /** Wider than on a phone: closer in, a map without lanes and houses stops looking like a city. */
-const ZOOMS = { city: 11, street: 14 };
+const ZOOMS = { city: 11, suburb: 13, downtown: 14, closestFrame: 15 };
+const DOWNTOWN_M = 4000;
 const DOUBLE_TAP_MS = 250;
 
 function zoomFor(map: LeafletMap, camera: Camera): number {
-  if ('zoom' in camera) return ZOOMS[camera.zoom];
   const { centre, latSpan, lngSpan } = boxOf(camera);
+  if ('zoom' in camera) {
+    if (camera.zoom === 'city') return ZOOMS.city;
+    const downtown = Object.values(CITY_CENTRES).some((at) => distanceM(at, centre) < DOWNTOWN_M);
+    return downtown ? ZOOMS.downtown : ZOOMS.suburb;
+  }
   const bounds = latLngBounds(
     [centre.lat - latSpan / 2, centre.lng - lngSpan / 2],
     [centre.lat + latSpan / 2, centre.lng + lngSpan / 2],
   );
-  return Math.min(map.getBoundsZoom(bounds), ZOOMS.street + 1);
+  return Math.min(map.getBoundsZoom(bounds), ZOOMS.closestFrame);
 }
 
 /**
