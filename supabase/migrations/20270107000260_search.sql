@@ -1,13 +1,20 @@
 -- One search over the venues, cuisines and dishes in range.
 
--- What a typed word may stand for: a word that it begins, whatever the ending, and, if it begins no
--- word of the catalogue, a word one slip away.
+-- What a typed word may stand for: a word that it begins, whatever the ending; a menu's word for
+-- the same thing; and, if it begins no word of the catalogue, a word one slip away.
 create function private.readings_of(typed text) returns tsquery
 language plpgsql stable set search_path = '' as $$
 declare
   last_letter constant text := chr(1114111);
   stem text := regexp_replace(typed, '(?<=....)[аеиоуыьюяs]$|(?<=...)ы$', '');
-  readings text[] := array[quote_literal(stem) || ':*'];
+  readings text[] := array(
+    select quote_literal(stem) || ':*'
+    union all
+    select printed || ':*'
+    from (values ('картош', 'картофел'), ('шаверм', 'шаурм'), ('шаурм', 'шаверм'), ('блинч', 'блин'))
+      synonyms (spoken, printed)
+    where starts_with(typed, spoken)
+  );
 begin
   if length(typed) >= 4 and not exists (
     select from private.spellings
@@ -45,6 +52,8 @@ create function public.search_catalogue(
 language plpgsql stable security definer set search_path = '' as $$
 declare
   moscow_time constant time := (now() at time zone 'UTC' + interval '3 hours')::time;
+  links constant text[] := '{и, с, со, в, на, из, and, with}';
+  words constant text[] := private.words_of(left(query, 100));
   whole tsquery;
   begun tsquery;
   meant tsquery;
@@ -55,7 +64,9 @@ begin
     string_agg(quote_literal(word) || ':*', ' & ')::tsquery,
     string_agg('(' || private.readings_of(word)::text || ')', ' & ')::tsquery
   into whole, begun, meant
-  from unnest(private.words_of(query)) word;
+  from unnest(words) word
+  -- A linking word counts only when nothing else was typed.
+  where word <> all (links) or words <@ links;
 
   return (
     with in_range as (

@@ -41,6 +41,7 @@ describe('in one neighbourhood', () => {
         dish('Блины с мёдом', 'Blini with honey'),
         dish('Сок «Яблоко», 100%', 'Apple juice'),
         dish('Чай', 'Crème tea'),
+        dish('Картофель фри', 'Fries'),
         { ...dish('Окрошка', 'Okroshka', 'Супы'), available: false },
       ],
     });
@@ -74,6 +75,9 @@ describe('in one neighbourhood', () => {
     ['чай'.normalize('NFD'), ['Чай']],
     ['creme', ['Чай']],
     ['сок "яблоко", 100%', ['Сок «Яблоко», 100%']],
+    ['картошка фри', ['Картофель фри']],
+    ['борщ и пампушки', ['Борщ с пампушками']],
+    ['со', ['Сок «Яблоко», 100%']],
     ['окрошка', []],
   ] as [string, string[]][])('%j finds the dishes %j', async (query, names) => {
     expect((await search(here, query)).dishes.map(({ item }) => item.name)).toEqual(names);
@@ -84,7 +88,10 @@ describe('in one neighbourhood', () => {
       query,
       'Тёплый угол',
     ]),
-    ...['сакура', 'сокура', 'суши', 'японская', 'japan', 'sushi'].map((query) => [query, 'Сакура']),
+    ...['сакура', 'сокура', 'суши', 'суши и роллы', 'японская', 'japan', 'sushi'].map((query) => [
+      query,
+      'Сакура',
+    ]),
   ])('%j finds the venue %s', async (query, name) => {
     expect((await search(here, query)).venues).toMatchObject([{ name }]);
   });
