@@ -38,18 +38,22 @@ export function localSupabase(): LocalSupabase {
   return settings;
 }
 
-/** Edge Functions are the last part to come up. */
-export async function isSupabaseUp(): Promise<boolean> {
+async function answers(method: string, path: string): Promise<boolean> {
   try {
-    const reply = await fetch(`${localSupabase().url}/functions/v1/order-status`, {
-      method: 'OPTIONS',
-      signal: AbortSignal.timeout(5000),
-    });
-    return reply.ok;
+    const { url, publishableKey } = localSupabase();
+    const headers = { apikey: publishableKey };
+    return (await fetch(url + path, { method, headers, signal: AbortSignal.timeout(5000) })).ok;
   } catch {
     return false;
   }
 }
+
+/** The data API and the Edge Functions come up separately, and after the command has returned. */
+export const isSupabaseUp = async (): Promise<boolean> =>
+  (await answers('GET', '/rest/v1/city_zones?select=city')) &&
+  answers('OPTIONS', '/functions/v1/order-status');
+
+const supabaseUp = (): Promise<boolean> => until('Supabase to answer', isSupabaseUp, 180_000);
 
 async function runSupabase(args: string[], cwd?: string): Promise<void> {
   try {
@@ -63,7 +67,7 @@ async function runSupabase(args: string[], cwd?: string): Promise<void> {
 /** Keeps the data. `projectDir` is the folder that holds `supabase/`. */
 export async function startSupabase(projectDir?: string): Promise<void> {
   await runSupabase(['start'], projectDir);
-  await until('the Edge Functions to answer', isSupabaseUp, 180_000);
+  await supabaseUp();
 }
 
 export const stopSupabase = (): Promise<void> => runSupabase(['stop']);
@@ -72,5 +76,5 @@ export const stopSupabase = (): Promise<void> => runSupabase(['stop']);
 export async function resetSupabase(): Promise<void> {
   if (!(await isSupabaseUp())) await runSupabase(['start']);
   await runSupabase(['db', 'reset']);
-  await until('the Edge Functions to answer', isSupabaseUp, 180_000);
+  await supabaseUp();
 }
