@@ -1,11 +1,13 @@
-/** Stands in for react-native-maps, whose views are native. Tests fire its events themselves. */
+/** Stands in for react-native-maps, whose views are native. Tests fire its gestures themselves. */
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { MapMarkerProps, MapPolylineProps, MapViewProps } from 'react-native-maps';
 
 export const PROVIDER_GOOGLE = 'google';
 
-/** What the app asked of the native map. `starts` returns false for one that never gets ready. */
+const LAID_OUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 400 } } };
+
+/** What the app asked of the native map. `starts` returns false for one that does not get ready. */
 export const nativeMap = {
   starts: jest.fn(() => true),
   animateToRegion: jest.fn(),
@@ -18,10 +20,11 @@ export default function MapView({
   ...props
 }: MapViewProps & { ref?: Ref<typeof nativeMap> }): ReactNode {
   useImperativeHandle(ref, () => nativeMap);
-  const reportReady = useEffectEvent(() => props.onMapReady?.());
-  useEffect(() => {
-    if (nativeMap.starts()) reportReady();
-  }, []);
+  const start = useEffectEvent(() => {
+    props.onLayout?.(LAID_OUT as LayoutChangeEvent);
+    if (nativeMap.starts()) props.onMapReady?.();
+  });
+  useEffect(() => start(), []);
   return <View testID="native-map" {...props} />;
 }
 

@@ -1,9 +1,17 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  Fragment,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { settings } from '@/lib/settings';
-import { colors } from '@/lib/theme';
+import { colors, radii } from '@/lib/theme';
 
 import type { CityMapProps } from '../contract';
 import { regionOf, toLatLng } from './coordinates';
@@ -12,28 +20,34 @@ import { PhoneMarker } from './PhoneMarker';
 import { useSteering } from './useSteering';
 
 const READY_WITHIN_MS = 10_000;
+/** Lifts Google's logo, which must stay in sight, above a sheet's edge. Even, to keep the centre. */
+const PADDING = { top: radii.sheet, bottom: radii.sheet, left: 0, right: 0 };
 
 export function PhoneMap(props: CityMapProps): ReactNode {
   const { label, camera, zones, markers, interactive = true, onUnavailable } = props;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(camera));
   const [ready, setReady] = useState(false);
-  // Android throws when a map with no size is asked to show a region.
   const [hasSize, setHasSize] = useState(false);
-  const steering = useSteering(map, ready && hasSize, props);
+  // Android crashes on a region for a map with no size, and on padding for one that is not ready.
+  const movable = ready && hasSize;
+  const steering = useSteering(map, movable, props);
 
   const giveUp = useEffectEvent(onUnavailable);
   useEffect(() => {
-    if (ready) return;
+    // iOS is ready once it begins to draw, which takes a size.
+    if (ready || !hasSize) return;
     const timer = setTimeout(() => giveUp(), READY_WITHIN_MS);
     return () => clearTimeout(timer);
-  }, [ready]);
+  }, [ready, hasSize]);
 
   // Lines rather than polygons, which would take the taps meant for the map.
   const outlines = useMemo(
     () => zones?.map(({ polygon }) => [...polygon, ...polygon.slice(0, 1)].map(toLatLng)),
     [zones],
   );
+  // Android's map forgets a child when another is put in before it, so a new set goes in whole.
+  const childrenKey = [outlines?.length, markers?.map(({ id, kind }) => `${id}:${kind}`)].join();
 
   return (
     <MapView
@@ -44,6 +58,7 @@ export function PhoneMap(props: CityMapProps): ReactNode {
       customMapStyle={GOOGLE_STYLE}
       userInterfaceStyle="dark"
       initialRegion={initialRegion}
+      mapPadding={movable ? PADDING : undefined}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       scrollDuringRotateOrZoomEnabled={false}
@@ -56,12 +71,14 @@ export function PhoneMap(props: CityMapProps): ReactNode {
       onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
       {...steering}
     >
-      {outlines?.map((outline, index) => (
-        <Polyline key={index} coordinates={outline} strokeColor={colors.gold} strokeWidth={2} />
-      ))}
-      {markers?.map((marker) => (
-        <PhoneMarker key={marker.id} {...marker} />
-      ))}
+      <Fragment key={childrenKey}>
+        {outlines?.map((outline, index) => (
+          <Polyline key={index} coordinates={outline} strokeColor={colors.gold} strokeWidth={2} />
+        ))}
+        {markers?.map((marker) => (
+          <PhoneMarker key={marker.id} {...marker} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

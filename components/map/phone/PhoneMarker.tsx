@@ -13,11 +13,11 @@ export function PhoneMarker({ id, kind, point, label, onPress }: MapMarker): Rea
   const shown = useGlide(point);
 
   // Google's map copies a tracked view on every frame, so it tracks only until the icon is drawn.
-  const [drawnKind, setDrawnKind] = useState<MapMarker['kind']>();
+  const [drawn, setDrawn] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKind(kind), DRAW_MS);
+    const timer = setTimeout(() => setDrawn(true), DRAW_MS);
     return () => clearTimeout(timer);
-  }, [kind]);
+  }, []);
 
   return (
     <Marker
@@ -25,7 +25,9 @@ export function PhoneMarker({ id, kind, point, label, onPress }: MapMarker): Rea
       coordinate={toLatLng(shown)}
       anchor={MIDDLE}
       zIndex={MARKER_LOOKS[kind].layer}
-      tracksViewChanges={drawnKind !== kind}
+      tracksViewChanges={!drawn}
+      // On iOS, Google's map centres on a tapped marker whatever `moveOnMarkerPress` says.
+      tappable={onPress !== undefined}
       // The title is the only text that reaches Google's own marker, and so the screen reader.
       title={label}
       accessibilityLabel={label}
