@@ -1,5 +1,4 @@
 import {
-  type Area,
   type Art,
   at,
   avocado,
@@ -7,8 +6,8 @@ import {
   barrel,
   basil,
   bead,
+  berries,
   big,
-  blueberry,
   blurred,
   bowl,
   box,
@@ -45,7 +44,6 @@ import {
   plump,
   PORCELAIN,
   puddle,
-  raspberry,
   rosette,
   row,
   salmon,
@@ -55,7 +53,6 @@ import {
   shape,
   shred,
   STONE,
-  strawberry,
   stretch,
   strew,
   times,
@@ -64,8 +61,6 @@ import {
 const HONEY = '#E8920C';
 const roe = bead('#FA5514', 3.8);
 const banana = [oval(0, 0, 12, 9, '#FBEDB4'), rosette(5, dot(0, -3, 0.9, '#B8975A'))];
-const berries = (count: number, area: Area): Art =>
-  strew(count, area, strawberry, blueberry, raspberry, blueberry);
 
 const bliniStack = (sauce: string): Art => [
   times(8, (i) =>

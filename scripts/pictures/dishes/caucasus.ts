@@ -25,6 +25,7 @@ import {
   dot,
   drum,
   type Family,
+  garlic,
   type Glaze,
   glossy,
   grain,
@@ -147,10 +148,6 @@ const plov = (glaze: Glaze, ...toppings: Art[]): Art =>
     strew(26, [0, 2, 66, 36], shred('#F0701A', 18, 4)),
     toppings,
   );
-const garlic = [
-  plump(2.5, shape('M0-22C4-10 19-10 19 3C19 19-19 19-19 3C-19-10-4-10 0-22Z', '#F6E6C6')),
-  line('M-1-12Q-14 2-7 13M1-12Q14 2 7 13M0-10V14', '#C9A672', 1.2),
-];
 
 const samsa = [
   glossy(5, mottled('#B0561A', slab('M0-28Q22-8 34 18Q0 28-34 18Q-22-8 0-28Z', CRUST, 9))),

@@ -29,6 +29,7 @@ import {
   type Family,
   glossy,
   grain,
+  grilledChicken,
   grillMarks,
   groats,
   GZHEL,
@@ -53,6 +54,7 @@ import {
   potato,
   puddle,
   ring,
+  rosemary,
   row,
   scallion,
   scatter,
@@ -84,10 +86,6 @@ const mash = [
 ];
 const gherkins = plump(1.5, copies(cucumber, [0, 0], [14, 4], [28, 4]));
 const cutlet = glossy(4, crumbed('#6E3010', oval(0, 0, 40, 25, ball('#B4662A'))));
-const rosemary = [
-  line('M-26 0H26', '#5E6A2E', 1.6),
-  row(8, 6.5, line('M6-7L0 0 6 7', '#3F7F3A', 2.2)),
-];
 const babyPotato = [
   oval(0, 0, 17, 13, lit('#FCE08A', '#EDB244', '#B4661E')),
   oval(3, 1, 8, 5, '#B9601C50'),
@@ -191,22 +189,7 @@ export const mains: Family = {
     plate(
       PORCELAIN,
       at(-26, -2, groats('#9C6238', 4), 0.82),
-      times(5, (i) =>
-        glossy(
-          2,
-          at(
-            52 - i * 9,
-            -14 + i * 13,
-            painted(
-              box(0, 0, 58, 20, 9, '#FAE8C8'),
-              box(0, -6, 60, 14, 0, '#DD9638'),
-              at(0, -50, grillMarks(6, 12)),
-            ),
-            1,
-            16,
-          ),
-        ),
-      ),
+      times(5, (i) => glossy(2, at(52 - i * 9, -14 + i * 13, grilledChicken, 1, 16))),
       glossy(2, copies(cherryTomato, [-44, 40, 1.2], [-24, 46, 1.2])),
       at(-26, -20, parsley, 1.4),
     ),

@@ -1,4 +1,4 @@
-import { glossy, plump } from './effects';
+import { blurred, glossy, grainy, plump } from './effects';
 import { ball, dark, down, light } from './paint';
 import { type Area, around, scatter } from './scatter';
 import {
@@ -6,6 +6,7 @@ import {
   at,
   copies,
   dot,
+  fade,
   line,
   oval,
   ring,
@@ -140,3 +141,42 @@ export const noodles = (color: string, [x, y, rx, ry]: Area, width = 3.4): Art =
     plump(2, scatter(8, [x, y - 10, rx / 2, ry / 2], strands)),
   ];
 };
+
+export const rosemary: Art = [
+  line('M-26 0H26', '#5E6A2E', 1.6),
+  row(8, 6.5, line('M6-7L0 0 6 7', '#3F7F3A', 2.2)),
+];
+
+/** A fall of icing sugar, flour or cocoa. */
+export const dusting = (area: Area, color = '#FFFFFF'): Art => [
+  blurred(5, fade(0.45, oval(...area, color))),
+  scatter(110, area, dot(0, 0, 0.9, color), dot(0, 0, 0.6, color)),
+];
+
+/** A piped peak of cream, 100 units wide, that stands on the origin. */
+export const swirl = (color: string): Art => [
+  times(3, (i) =>
+    glossy(
+      3,
+      at(
+        0,
+        i * -19,
+        [
+          shape(
+            'M-48 2C-56-16-34-22-10-24C14-26 30-32 38-26C58-14 54 8 26 13C0 18-40 16-48 2Z',
+            color,
+          ),
+          blurred(0.8, line('M-42-2Q4 8 44-16M-24 9Q18 12 46-4', dark(color, 0.13), 1.8)),
+        ],
+        1 - i * 0.22,
+      ),
+    ),
+  ),
+  glossy(2.4, shape('M-17-52C-20-64-2-64 2-78C14-72 22-58 14-51C6-44-14-44-17-52Z', color)),
+];
+
+/** A slash that has opened in a crust. */
+export const score: Art = [
+  slab('M-20 9Q-8-12 20-9Q8 12-20 9Z', '#9C4C16', 1.2),
+  grainy('#E9B866', shape('M-19 10Q-6-9 20-8Q8 12-19 10Z', '#FCE6B0')),
+];

@@ -4,5 +4,6 @@ export * from './garnish';
 export * from './paint';
 export * from './produce';
 export * from './scatter';
+export * from './slices';
 export * from './svg';
 export * from './vessels';

@@ -1,7 +1,22 @@
-import { bead, cube, grain } from './garnish';
+import { plump } from './effects';
+import { bead, cube, grain, grillMarks } from './garnish';
 import { ball, dark, down, light, lit, outward } from './paint';
-import { scatter } from './scatter';
-import { type Art, at, box, copies, dot, line, oval, ring, rosette, row, shape, slab } from './svg';
+import { type Area, scatter, strew } from './scatter';
+import {
+  type Art,
+  at,
+  box,
+  copies,
+  dot,
+  line,
+  oval,
+  painted,
+  ring,
+  rosette,
+  row,
+  shape,
+  slab,
+} from './svg';
 
 export const tomato: Art = [
   dot(0, 0, 12, ball('#E8321F')),
@@ -131,4 +146,26 @@ export const mussel: Art = [
   shape('M-20 2C-10-14 16-15 20-2C21 12-6 14-20 2Z', ball('#2A3048')),
   shape('M-15 1C-7-10 13-11 16-2C17 8-4 10-15 1Z', '#AEB6CC'),
   oval(3, -0.5, 10, 6, ball('#F79A3A')),
+];
+
+export const berries = (count: number, area: Area): Art =>
+  strew(count, area, strawberry, blueberry, raspberry, blueberry);
+
+export const grilledChicken: Art = painted(
+  box(0, 0, 58, 20, 9, '#FAE8C8'),
+  box(0, -6, 60, 14, 0, '#DD9638'),
+  at(0, -50, grillMarks(6, 12)),
+);
+
+export const chickpea: Art = bead('#E2B25C', 5);
+export const pistachio: Art = cube('#86B53A', 6);
+
+export const appleSlice: Art = [
+  shape('M-20 5C-15-15 15-15 20 5Q0 0-20 5Z', down('#FBE6A6', '#F0BE5E')),
+  line('M-20 5C-15-15 15-15 20 5', '#D2381F', 2.4),
+];
+
+export const garlic: Art = [
+  plump(2.5, shape('M0-22C4-10 19-10 19 3C19 19-19 19-19 3C-19-10-4-10 0-22Z', '#F6E6C6')),
+  line('M-1-12Q-14 2-7 13M1-12Q14 2 7 13M0-10V14', '#C9A672', 1.2),
 ];

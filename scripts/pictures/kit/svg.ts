@@ -61,6 +61,16 @@ export const stretch = (x: number, y: number, art: Art): Art => [
   '</g>',
 ];
 
+/** Tilts horizontal lines and keeps upright ones, as on a wall seen at an angle. */
+export const slant = (slope: number, art: Art): Art => [
+  `<g transform="matrix(1 ${slope} 0 1 0 0)">`,
+  art,
+  '</g>',
+];
+
+/** The drawing and its mirror image. */
+export const mirrored = (art: Art): Art => [art, stretch(-1, 1, art)];
+
 export const fade = (opacity: number, art: Art): Art => [`<g opacity="${opacity}">`, art, '</g>'];
 
 /** Shows the layers only inside `outline`, which is made of plain, unmoved shapes. */
