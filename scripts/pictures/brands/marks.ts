@@ -1,15 +1,202 @@
-import { type Art, box, dark, dot, down, light, line, shape } from '../kit';
+import {
+  type Art,
+  at,
+  big,
+  box,
+  copies,
+  dot,
+  inside,
+  lime,
+  line,
+  mirrored,
+  oval,
+  ring,
+  rosette,
+  row,
+  shape,
+  slab,
+  times,
+} from '../kit';
+import { creatureMarks } from './creatures';
+import { CREAM, flame, INK, mark, RED, sparkle, vapour, waves, YELLOW } from './emblem';
 
-const mark = (ground: string, ...emblem: Art[]): Art => [
-  box(0, 0, 132, 132, 0, down(light(ground, 0.08), dark(ground, 0.18))),
-  emblem,
-];
+const LEAF = 'M0 0C-18-14-14-38 0-52C14-38 18-14 0 0Z';
+const BASIN = 'M-44 0H44C44 52-44 52-44 0Z';
 
 export const marks: Record<string, Art> = {
+  ...creatureMarks,
+  'bulka-kotleta': mark(
+    '#12807A',
+    slab('M-40-12C-38-48 38-48 40-12Z', YELLOW, 3),
+    copies(oval(0, 0, 4, 2.4, CREAM), [-16, -24, 1, -20], [0, -30], [16, -23, 1, 20]),
+    box(0, 12, 92, 16, 8, '#4A1E10'),
+    at(0, -1, waves(4, CREAM, 7), 0.9),
+    slab('M-39 27H39Q38 39 26 39H-26Q-38 39-39 27Z', YELLOW, 3),
+  ),
+  drova: mark(
+    '#34302E',
+    at(0, -14, flame('#FF7A1E', YELLOW), 0.92),
+    mirrored(line('M-38 24L38 44', '#E9C08A', 11)),
+  ),
+  gryadka: mark(
+    '#C4E47A',
+    copies(shape(LEAF, '#3E9B35'), [-4, 2, 0.85, -46], [4, 2, 0.85, 46]),
+    at(0, 0, shape(LEAF, '#1C6A2E'), 0.95),
+    at(0, 6, shape(BASIN, '#14502A')),
+  ),
+  'kazan-ochag': mark(
+    '#F9E6B8',
+    at(0, -38, vapour('#1E4CA8')),
+    shape('M-34 0C-28-30 28-30 34 0Z', '#F0901A'),
+    at(0, 4, shape(BASIN, '#1E4CA8')),
+    line('M-48 2H48', '#1E4CA8', 8),
+    mirrored(line('M22 34L29 46', '#1E4CA8', 7)),
+    at(0, 20, row(3, 21, sparkle(CREAM))),
+  ),
+  'kinza-granat': mark(
+    '#F6D9CE',
+    slab('M-8-22L-15-42-5-36 0-46 5-36 15-42 8-22Z', '#B8122E', 1.5),
+    dot(0, 10, 37, '#B8122E'),
+    at(0, 10, rosette(6, shape('M0-5C-12-20-4-24 0-24S12-20 0-5Z', CREAM))),
+    at(20, -22, shape(LEAF, '#2E8A34'), 0.68, 58),
+  ),
+  krug: mark(
+    '#D8341E',
+    times(6, (i) =>
+      at(
+        0,
+        0,
+        at(0, i === 1 ? -12 : -3, [
+          shape('M0 0L-20-35Q0-46 20-35Z', YELLOW),
+          line('M-18-36Q0-45 18-36', CREAM, 6),
+          dot(0, -25, 6, '#D8341E'),
+        ]),
+        1,
+        i * 60 - 15,
+      ),
+    ),
+  ),
+  kupets: mark(
+    '#14463A',
+    mirrored(line('M26-16C48-22 46 6 28 4', CREAM, 5)),
+    shape('M-30-22H30C36 6 24 22 8 27V34L22 42V48H-22V42L-8 34V27C-24 22-36 6-30-22Z', YELLOW),
+    shape('M-22-26Q-18-36-8-37V-44H8V-37Q18-36 22-26Z', YELLOW),
+    line('M-11-46H11', CREAM, 5),
+    line('M-30-11H30M0 4V17M-7 9H7', '#14463A', 4),
+    dot(0, 1, 4.5, '#14463A'),
+  ),
+  lepka: mark(
+    '#3A8AD8',
+    times(7, (i) => at(0, 22, oval(0, -38, 10, 12, CREAM), 1, i * 26 - 78)),
+    shape('M-44 20C-38-26 38-26 44 20Q0 48-44 20Z', CREAM),
+    times(6, (i) => at(0, 22, line('M0-42V-27', '#3A8AD8', 3.5), 1, i * 26 - 65)),
+  ),
+  limonnik: mark(
+    '#0E5A56',
+    mirrored([
+      at(2, 10, shape(LEAF, '#F0709C'), 0.92, 72),
+      at(0, 10, shape(LEAF, '#FBA8C4'), 1, 36),
+    ]),
+    at(0, 10, shape(LEAF, CREAM), 1.1),
+    at(0, 17, inside(box(0, 20, 80, 40, 0, INK), big(lime, 2.1))),
+  ),
+  'maslyany-blin': mark(
+    '#A84A12',
+    rosette(12, slab('M-6-38L0-49 6-38Z', CREAM, 1.5)),
+    dot(0, 0, 33, YELLOW),
+    shape('M0-22C6-10 15-4 15 6C15 26-15 26-15 6C-15-4-6-10 0-22Z', '#A84A12'),
+    line('M-7 6Q-7 13-1 14', CREAM, 3),
+  ),
+  'nochnoy-lavash': mark(
+    '#43288A',
+    shape('M-22-50A23 23 0 1 0-6-16A20 20 0 0 1-22-50Z', YELLOW),
+    at(40, 34, sparkle(YELLOW)),
+    at(
+      6,
+      10,
+      [
+        dot(-9, -34, 10, '#7ED45A'),
+        dot(10, -34, 10, '#7ED45A'),
+        dot(0, -39, 10, '#FF5E42'),
+        shape('M-19-32H19V28C19 48-19 48-19 28Z', CREAM),
+        line('M-19-20L19 0M19-20L1-10M-19 6L19 24', '#43288A', 3.5),
+      ],
+      1,
+      34,
+    ),
+  ),
+  'nonna-rosa': mark(
+    '#FBF0DC',
+    mirrored(at(0, 44, shape(LEAF, '#2E7D3A'), 0.9, 68)),
+    at(0, -10, [
+      rosette(5, dot(0, -19, 18, RED)),
+      dot(0, 0, 12, RED),
+      line('M0 0a4 4 0 0 1 8 0a9 9 0 0 1-18 0a14 14 0 0 1 28 0a20 20 0 0 1-40 0', CREAM, 4),
+    ]),
+  ),
+  pechka: mark(
+    '#B02226',
+    slab('M-42 44V-6H-32L-16-26V-46H8V-26L32-6H42V44Z', CREAM, 2),
+    line('M-44-3H44M-18-36H10', '#B02226', 3),
+    shape('M-24 46V30A24 24 0 0 1 24 30V46Z', '#5E1014'),
+    at(0, 29, flame('#FF8A1E', YELLOW), 0.46),
+  ),
+  pirogovaya: mark(
+    '#7A2E6A',
+    at(0, -36, vapour(CREAM)),
+    slab('M-40 20H40L32 40H-32Z', CREAM, 2),
+    shape('M-44 14C-38-30 38-30 44 14Z', YELLOW),
+    at(0, 14, row(7, 14, dot(0, 0, 8.5, YELLOW))),
+    line('M0-9V2M-15-6L-20 3M15-6L20 3', '#7A2E6A', 4.5),
+  ),
+  plombir: mark(
+    '#9CDDE6',
+    slab('M-22 8H22L0 50Z', '#B9651F', 2),
+    line('M-14 16L8 32M2 14L14 22M14 16L-8 32M-2 14L-14 22', '#F6CE88', 2.5),
+    dot(0, -14, 26, '#FFFFFF'),
+    at(0, 3, row(4, 15, dot(0, 0, 10, '#FFFFFF'))),
+    dot(0, -41, 9, '#E0245A'),
+  ),
+  sakharnaya: mark(
+    '#EE6A9A',
+    slab('M-28 16H28L20 46H-20Z', '#6A1E3E', 2),
+    line('M-12 22L-9 41M0 22V41M12 22L9 41', '#EE6A9A', 3),
+    box(0, 2, 74, 20, 10, CREAM),
+    box(0, -14, 54, 20, 10, CREAM),
+    shape('M-17-22C-18-36 0-34 2-48C16-40 20-30 16-22Z', CREAM),
+    copies(sparkle(CREAM), [-38, -32], [40, -26, 0.75]),
+  ),
+  'tandyr-dvor': mark(
+    '#169AA6',
+    at(0, -30, flame(YELLOW, RED), 0.52),
+    shape('M-20-8C-42 6-42 30-30 48H30C42 30 42 6 20-8Z', CREAM),
+    box(0, -10, 54, 10, 5, CREAM),
+    line('M-27 24l9-9 9 9 9-9 9 9 9-9 9 9M-26 35H26', '#C2541E', 4.5),
+  ),
+  'tokyo-lane': mark(
+    '#22242E',
+    line('M0-50V48', CREAM, 4),
+    box(0, -2, 32, 80, 4, CREAM),
+    oval(0, -2, 40, 33, '#F5503A'),
+    ring(0, -2, 24, 33, '#22242E', 3),
+    ring(0, -2, 8, 33, '#22242E', 3),
+  ),
+  'wok-drakon': mark(
+    '#6E1212',
+    at(-4, -16, flame('#FF8A1E', YELLOW), 0.85),
+    slab('M-44 16H36C28 50-36 50-44 16Z', CREAM, 2),
+    line('M34 20L52 8', CREAM, 7),
+  ),
+  zakvaska: mark(
+    '#EBC48A',
+    at(0, -36, vapour('#6A3414')),
+    shape('M-46 22C-48-28 48-28 46 22Q46 40 28 40H-28Q-46 40-46 22Z', '#6A3414'),
+    at(0, 10, row(3, 23, line('M-6 10Q-3-4 6-11', CREAM, 6))),
+  ),
   fallback: mark(
     '#1B5E20',
-    shape('M-38 18A38 40 0 0 1 38 18Z', '#F5C518'),
-    dot(0, -27, 7, '#F5C518'),
-    line('M-42 28H42', '#FFF6E0', 8),
+    shape('M-38 18A38 40 0 0 1 38 18Z', YELLOW),
+    dot(0, -27, 7, YELLOW),
+    line('M-42 28H42', CREAM, 8),
   ),
 };

@@ -5,7 +5,6 @@ import {
   ball,
   bead,
   big,
-  board,
   box,
   COBALT,
   copies,
@@ -15,7 +14,6 @@ import {
   dill,
   dip,
   dish,
-  dollop,
   dot,
   down,
   fade,
@@ -45,6 +43,7 @@ import {
   shape,
   skillet,
   slab,
+  slate,
   STONE,
   stretch,
   strew,
@@ -134,7 +133,8 @@ const glazedWing = [
 
 const sauceboat = (glaze: Glaze, color: string, ...specks: Art[]): Art => [
   at(0, -12, dip(color, glaze), 3.3),
-  at(0, -10, dollop(color), 1.9),
+  glossy(3, ring(0, -8, 44, 19, color, 15)),
+  glossy(3, oval(0, -12, 24, 12, color)),
   scatter(26, [0, -8, 56, 24], ...specks),
 ];
 
@@ -206,7 +206,7 @@ export const fried: Family = {
   ),
   'onion-rings': dish(
     'violet',
-    board(
+    slate(
       copies(
         onionRing,
         [-54, -12],
@@ -240,14 +240,13 @@ export const fried: Family = {
       PORCELAIN,
       copies(
         glazedWing,
-        [-40, -14, 0.95, 125],
-        [6, -22, 0.95, 200],
-        [48, -6, 0.95, 240],
-        [-40, 24, 1, 70],
-        [16, 18, 1, 40],
+        [-62, 0, 0.92, 186],
+        [52, -18, 0.92, 214],
+        [-14, -22, 0.95, 200],
+        [4, 32, 1.05, 274],
       ),
       scatter(12, [0, 2, 52, 28], scallion),
-      at(66, 40, dip(MAYONNAISE, STONE), 1.1),
+      at(76, 22, dip(MAYONNAISE, STONE)),
     ),
   ),
   'sauce-red': dish(

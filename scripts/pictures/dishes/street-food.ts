@@ -199,11 +199,11 @@ export const streetFood: Family = {
     ),
   ),
   'wrap-green': dish(
-    'green',
+    'amber',
     copies(
       wrap('#9CC456', chunk('#F6DCAC', 0.75), diced, shred('#F47B1C'), cube('#FFF9E8')),
-      [22, -14, 0.95, 28],
-      [4, 42, 0.95, -68],
+      [30, -22, 1, -38],
+      [-22, 26, 1, -48],
     ),
   ),
   'hot-dog': dish('red', at(0, -8, hotDog, 1, -22)),

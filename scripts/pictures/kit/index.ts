@@ -1,6 +1,7 @@
 export * from './dish';
 export * from './effects';
 export * from './garnish';
+export * from './glassware';
 export * from './paint';
 export * from './produce';
 export * from './scatter';

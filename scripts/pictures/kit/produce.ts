@@ -9,6 +9,7 @@ import {
   copies,
   dot,
   line,
+  mirrored,
   oval,
   painted,
   ring,
@@ -16,6 +17,7 @@ import {
   row,
   shape,
   slab,
+  times,
 } from './svg';
 
 export const tomato: Art = [
@@ -99,6 +101,7 @@ export const citrus = (color: string): Art => [
 ];
 export const lemon: Art = citrus('#FAD21E');
 export const lime: Art = citrus('#74BC2F');
+export const orange: Art = citrus('#FB8C14');
 
 export const walnut: Art = [
   row(2, 6, oval(0, 0, 4.4, 7, ball('#B9793A'))),
@@ -169,3 +172,17 @@ export const garlic: Art = [
   plump(2.5, shape('M0-22C4-10 19-10 19 3C19 19-19 19-19 3C-19-10-4-10 0-22Z', '#F6E6C6')),
   line('M-1-12Q-14 2-7 13M1-12Q14 2 7 13M0-10V14', '#C9A672', 1.2),
 ];
+
+export const coffeeBean: Art = [
+  oval(0, 0, 11, 8, ball('#74391B')),
+  line('M-9 1Q-3-3 0 0T9-1', '#2E1206', 1.5),
+];
+
+export const wheatEar: Art = plump(
+  1,
+  line('M0 60V-30', '#D9A94A', 2.4),
+  times(6, (i) =>
+    at(0, i * 10 - 34, mirrored(at(6, 0, oval(0, 0, 4.2, 8.5, ball('#F4CE6A')), 1, 32))),
+  ),
+  oval(0, -45, 4, 8.5, ball('#F4CE6A')),
+);
