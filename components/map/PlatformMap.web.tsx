@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 
-import { type Map as LeafletMap, polygon } from 'leaflet';
+import type { Map as LeafletMap } from 'leaflet';
 import {
   type CSSProperties,
   type ReactNode,
@@ -30,6 +30,7 @@ export function PlatformMap(props: CityMapProps): ReactNode {
   const { label, camera, zones, markers, interactive = true } = props;
   const container = useRef<HTMLDivElement>(null);
   const [{ map, steering }, setMounted] = useState<{ map?: LeafletMap; steering?: Steering }>({});
+  const [base] = useState(() => new BaseLayer());
   const reportStart = useEffectEvent(() => props.onDragStart?.());
   const reportEnd = useEffectEvent((centre: Point) => props.onDragEnd?.(centre));
 
@@ -51,18 +52,12 @@ export function PlatformMap(props: CityMapProps): ReactNode {
 
   useEffect(() => map && allowGestures(map, interactive), [map, interactive]);
 
-  useEffect(() => {
-    const layer = map && new BaseLayer().addTo(map);
-    return () => void layer?.remove();
-  }, [map]);
+  useEffect(() => base.outline(zones), [base, zones]);
 
   useEffect(() => {
-    if (!map || !zones) return;
-    const outlines = zones.map((zone) => [zone.polygon]);
-    const look = { color: colors.gold, weight: 2, opacity: 0.8, fill: false, interactive: false };
-    const layer = polygon(outlines, look).addTo(map);
-    return () => void layer.remove();
-  }, [map, zones]);
+    map?.addLayer(base);
+    return () => void base.remove();
+  }, [map, base]);
 
   return (
     <>

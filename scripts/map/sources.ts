@@ -18,7 +18,7 @@ function parseLeg(leg: string) {
 }
 
 const strokeSchema = z.object({
-  kind: z.enum([...AREA_KINDS, ...LINE_KINDS]),
+  kind: z.enum([...AREA_KINDS, ...LINE_KINDS, ...PLACE_KINDS]),
   name: z.string(),
   width: z.coerce.number(),
   course: z.string().transform((course) => course.split(';').map((leg) => parseLeg(leg.trim()))),

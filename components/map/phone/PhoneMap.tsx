@@ -14,6 +14,7 @@ import { settings } from '@/lib/settings';
 import { colors, radii } from '@/lib/theme';
 
 import type { CityMapProps } from '../contract';
+import { outlinesOf } from '../outlines';
 import { regionOf, toLatLng } from './coordinates';
 import { GOOGLE_STYLE } from './googleStyle';
 import { PhoneMarker } from './PhoneMarker';
@@ -43,11 +44,11 @@ export function PhoneMap(props: CityMapProps): ReactNode {
 
   // Lines rather than polygons, which would take the taps meant for the map.
   const outlines = useMemo(
-    () => zones?.map(({ polygon }) => [...polygon, ...polygon.slice(0, 1)].map(toLatLng)),
+    () => outlinesOf(zones ?? []).map((outline) => outline.map(toLatLng)),
     [zones],
   );
   // Android's map forgets a child when another is put in before it, so a new set goes in whole.
-  const childrenKey = [outlines?.length, markers?.map(({ id, kind }) => `${id}:${kind}`)].join();
+  const childrenKey = [outlines.length, markers?.map(({ id, kind }) => `${id}:${kind}`)].join();
 
   return (
     <MapView
@@ -72,7 +73,7 @@ export function PhoneMap(props: CityMapProps): ReactNode {
       {...steering}
     >
       <Fragment key={childrenKey}>
-        {outlines?.map((outline, index) => (
+        {outlines.map((outline, index) => (
           <Polyline key={index} coordinates={outline} strokeColor={colors.gold} strokeWidth={2} />
         ))}
         {markers?.map((marker) => (

@@ -1,8 +1,11 @@
-import { type Bounds, bounds } from 'leaflet';
+import { type Bounds, bounds, type Point as Pixel } from 'leaflet';
 
 import { colors, tint } from '@/lib/theme';
+import type { City } from '@domain/geo';
+import type { CityZone } from '@domain/zone';
 
-import { type Feature, featuresAt, isThroughRoad } from './features';
+import { outlinesOf } from '../outlines';
+import { type Feature, featuresAt, isThroughRoad, pixelsAt } from './features';
 import type { FeatureKind } from './mapFile';
 
 /** Something to paint on every tile that its bounds reach, in the world's pixels. */
@@ -43,28 +46,39 @@ const COATS: Coat[] = [
 /** Lines grow more slowly than the map does, to stay visible far out and slim close in. */
 const LINE_GROWTH = 1.38;
 
-export function groundAt(zoom: number): Drawing[] {
-  return COATS.filter(({ fromZoom = 0 }) => zoom >= fromZoom).flatMap(
-    ({ kind, color, line, dash, only }) =>
-      featuresAt(kind, zoom)
-        .filter((feature) => only?.(feature, zoom) ?? true)
-        .map((feature): Drawing => {
-          const width = feature.width + (line ?? 0) * LINE_GROWTH ** (zoom - 14);
-          return {
-            bounds: bounds(
-              feature.bounds.getTopLeft().subtract([width, width]),
-              feature.bounds.getBottomRight().add([width, width]),
-            ),
-            paint(canvas, corner) {
-              canvas.beginPath();
-              for (const { x, y } of feature.pixels) canvas.lineTo(x - corner.x, y - corner.y);
-              canvas.fillStyle = canvas.strokeStyle = color;
-              canvas.lineWidth = width;
-              canvas.setLineDash(dash ?? []);
-              if (line) canvas.stroke();
-              else canvas.fill();
-            },
-          };
-        }),
-  );
+function shape(
+  pixels: Pixel[],
+  width: number,
+  { color, dash }: Pick<Coat, 'color' | 'dash'>,
+): Drawing {
+  const box = bounds(pixels);
+  return {
+    bounds: bounds(
+      box.getTopLeft().subtract([width, width]),
+      box.getBottomRight().add([width, width]),
+    ),
+    paint(canvas, corner) {
+      canvas.beginPath();
+      for (const { x, y } of pixels) canvas.lineTo(x - corner.x, y - corner.y);
+      canvas.fillStyle = canvas.strokeStyle = color;
+      canvas.lineWidth = width;
+      canvas.setLineDash(dash ?? []);
+      if (width > 0) canvas.stroke();
+      else canvas.fill();
+    },
+  };
 }
+
+export function groundAt(city: City, zoom: number): Drawing[] {
+  return COATS.filter(({ fromZoom = 0 }) => zoom >= fromZoom).flatMap((coat) => {
+    const line = (coat.line ?? 0) * LINE_GROWTH ** (zoom - 14);
+    return featuresAt(city, coat.kind, zoom)
+      .filter((feature) => coat.only?.(feature, zoom) ?? true)
+      .map(({ pixels, width }) => shape(pixels, width + line, coat));
+  });
+}
+
+export const outlinesAt = (zones: CityZone[], zoom: number): Drawing[] =>
+  outlinesOf(zones).map((outline) =>
+    shape(pixelsAt(outline, zoom), 2, { color: tint(colors.gold, 0.8) }),
+  );

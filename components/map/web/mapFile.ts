@@ -2,7 +2,7 @@ import type { Point } from '@domain/geo';
 
 export const AREA_KINDS = ['water', 'island', 'park', 'landmark'] as const;
 export const LINE_KINDS = ['river', 'rail', 'street', 'avenue', 'boulevard', 'highway'] as const;
-export const PLACE_KINDS = ['metro', 'district'] as const;
+export const PLACE_KINDS = ['city', 'metro', 'district'] as const;
 export type FeatureKind = (typeof AREA_KINDS | typeof LINE_KINDS | typeof PLACE_KINDS)[number];
 
 /** A file in assets/map. Within a kind, the best known come first. */

@@ -6,7 +6,7 @@ import type { City } from '@domain/geo';
 import { type Feature, featuresAt } from './features';
 import type { Drawing } from './ground';
 import { caption, type Lettering, LETTERINGS, wrap } from './lettering';
-import { LINE_KINDS } from './mapFile';
+import { type FeatureKind, LINE_KINDS } from './mapFile';
 import { Room, type Spot, spotsAlong } from './spots';
 
 const LINE_HEIGHT = 14;
@@ -59,22 +59,30 @@ function paintName(canvas: CanvasRenderingContext2D, lines: string[], { font, co
   });
 }
 
-function spotsAt({ bounds }: Feature, shifts: number[]): Spot[] {
+function spotAt({ bounds }: Feature, right = 0, down = 0): Spot {
   const { x, y } = bounds.getCenter();
-  return shifts.map((shift) => ({ x, y: y + shift, angle: 0 }));
+  return { x: x + right, y: y + down, angle: 0 };
+}
+
+/** A name goes on its place, or below or above it. A station's goes on any side of its mark. */
+function spotsAround(kind: FeatureKind, place: Feature, length: number, height: number): Spot[] {
+  const down = height / 2 + 2 * METRO_RADIUS + 1;
+  const right = length / 2 + 2 * METRO_RADIUS + 4;
+  const stacked = [spotAt(place, 0, down), spotAt(place, 0, -down)];
+  return kind === 'metro'
+    ? [...stacked, spotAt(place, right), spotAt(place, -right)]
+    : [spotAt(place), ...stacked];
 }
 
 /** Lays names out once for a whole zoom level, so they hold still and cross tiles unbroken. */
-export function namesAt(zoom: number, ruler: CanvasRenderingContext2D): Drawing[] {
+export function namesAt(city: City, zoom: number, ruler: CanvasRenderingContext2D): Drawing[] {
   const room = new Room();
   const mark = { text: '', length: 2 * METRO_RADIUS, height: 10, apart: 0 };
-  const drawings = (zoom >= 13 ? featuresAt('metro', zoom) : []).flatMap((station) =>
-    spotsAt(station, [0])
-      .filter((spot) => room.claim(spot, mark))
-      .map((spot) =>
-        drawingAt(spot, METRO_RADIUS + 1, (canvas) => paintMetroMark(canvas, station.city)),
-      ),
-  );
+  const drawings = (zoom >= 13 ? featuresAt(city, 'metro', zoom) : [])
+    .filter((station) => room.claim(spotAt(station), mark))
+    .map((station) =>
+      drawingAt(spotAt(station), METRO_RADIUS + 1, (canvas) => paintMetroMark(canvas, city)),
+    );
 
   for (const lettering of LETTERINGS) {
     const { kind, font, only, zooms: [from, to = Infinity] = [0] } = lettering;
@@ -82,16 +90,15 @@ export function namesAt(zoom: number, ruler: CanvasRenderingContext2D): Drawing[
     const runsAlong = LINE_KINDS.some((line) => line === kind);
     const air = kind === 'district' ? 30 : 2;
     ruler.font = font;
-    for (const feature of featuresAt(kind, zoom)) {
+    for (const feature of featuresAt(city, kind, zoom)) {
       if (!feature.name || only?.(feature, zoom) === false) continue;
       const text = caption(kind, feature.name);
-      const lines = runsAlong ? [text] : wrap(text);
+      const lines = runsAlong || kind === 'city' ? [text] : wrap(text);
       const length = Math.max(...lines.map((line) => ruler.measureText(line).width));
       const height = lines.length * LINE_HEIGHT;
-      const clear = height / 2 + 2 * METRO_RADIUS + 1;
       const spots = runsAlong
         ? spotsAlong(feature.pixels, length)
-        : spotsAt(feature, kind === 'metro' ? [clear, -clear] : [0, clear, -clear]);
+        : spotsAround(kind, feature, length, height);
       const name = { text, length: length + air + 8, height: height + air, apart: REPEAT_APART };
       for (const spot of spots.filter((spot) => room.claim(spot, name))) {
         drawings.push(

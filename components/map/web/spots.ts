@@ -58,7 +58,8 @@ export class Room {
     name: { text: string; length: number; height: number; apart: number },
   ): boolean {
     const twins = this.named.get(name.text) ?? [];
-    if (twins.some((twin) => distance(twin, spot) < name.apart)) return false;
+    // Spots come in order along a line, so the latest twin is the likeliest to be near.
+    if (twins.findLast((twin) => distance(twin, spot) < name.apart)) return false;
 
     const [cos, sin] = [Math.cos(spot.angle), Math.sin(spot.angle)];
     const cells: [number, number][] = [];

@@ -75,7 +75,7 @@ export function steer(map: LeafletMap, { onDragStart, onDragEnd }: Reports): Ste
     if (drift > 2 || (camera && zoomFor(map, camera) !== map.getZoom())) show(false);
   }
 
-  map.on('dragstart', startDrag);
+  map.on('dragstart drag', startDrag);
   map.on('movestart', () => cancelAnimationFrame(restFrame));
   map.on('moveend', () => {
     if (resizing) return;
@@ -116,7 +116,9 @@ export function steer(map: LeafletMap, { onDragStart, onDragEnd }: Reports): Ste
 
   return {
     follow(next) {
-      if (dragging) return;
+      // A camera overrules a drag that is still coasting.
+      dragging = false;
+      clearTimeout(tapTimer);
       camera = next;
       centre = boxOf(next).centre;
       show(placed);
