@@ -3,7 +3,7 @@ import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 import { type Art, svgDocument } from './kit';
 
 /** A drawing, trimmed and fitted into a box. `x` and `y` move the box from the picture's middle. */
-export type Figure = {
+type Figure = {
   art: Art;
   width: number;
   height: number;

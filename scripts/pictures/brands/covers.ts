@@ -20,7 +20,7 @@ export const brandCovers: Record<string, Cover> = {
   pechka: ['red', 'pirozhki', 'borscht', 'pelmeni-broth'],
   petushok: ['red', 'burger-chicken', 'wings', 'nuggets'],
   pirogovaya: ['teal', 'pie-meat', 'pie-cherry', 'pie-fish'],
-  plombir: ['blue', 'pyshki', 'ice-cream-vanilla', 'donut'],
+  plombir: ['violet', 'pyshki', 'ice-cream-vanilla', 'donut'],
   'ryba-luna': ['violet', 'nigiri-tuna', 'sushi-set', 'roll-california'],
   sakharnaya: ['berry', 'macarons', 'cake-berry', 'cupcake'],
   tamada: ['red', 'khinkali', 'khachapuri-adjarian', 'kharcho'],
@@ -29,7 +29,7 @@ export const brandCovers: Record<string, Cover> = {
   'tri-zhuravlya': ['blue', 'gyoza', 'ramen-pork', 'katsu-curry'],
   ugolyok: ['ember', 'ribs', 'burger-black', 'onion-rings'],
   'wok-drakon': ['red', 'dim-sum', 'wok-shrimp', 'bao'],
-  zakvaska: ['amber', 'croissant', 'bread-sourdough', 'cinnamon-bun'],
+  zakvaska: ['blue', 'croissant', 'bread-sourdough', 'cinnamon-bun'],
   zerno: ['cocoa', 'cheesecake', 'cappuccino', 'cookies'],
 };
 
@@ -39,8 +39,8 @@ export const cuisineCovers: Record<string, Cover> = {
   japanese: ['teal', 'maki-tuna', 'roll-philadelphia', 'nigiri-shrimp'],
   burgers: ['amber', 'fries', 'burger-classic', 'hot-dog'],
   pizza: ['ember', 'calzone', 'pizza-pepperoni', 'bruschetta'],
-  georgian: ['red', 'khachapuri-adjarian', 'khinkali', 'shashlik-pork'],
-  uzbek: ['blue', 'flatbread', 'plov', 'lagman'],
+  georgian: ['green', 'khinkali', 'khachapuri-adjarian', 'shashlik-pork'],
+  uzbek: ['ember', 'flatbread', 'plov', 'lagman'],
   asian: ['green', 'pho', 'wok-beef', 'bao'],
   healthy: ['green', 'bowl-quinoa', 'salad-garden', 'smoothie-mango'],
   bakery: ['amber', 'bread-sourdough', 'croissant', 'pie-cherry'],

@@ -48,10 +48,10 @@ export const creatureMarks: Record<string, Art> = {
   ugolyok: mark(
     '#EE6A1E',
     mirrored([
-      shape('M16-22C34-22 40-32 36-48C56-30 48-8 20-8Z', CREAM),
+      shape('M16-22C32-20 44-24 48-40C56-18 40-8 20-9Z', CREAM),
       shape('M22-8Q38-10 46 0Q34 10 20 4Z', INK),
       slab('M0-22H18L26-4 16 26Q24 42 0 42Z', INK, 2),
-      shape('M7 4L19-3Q18 8 7 4Z', CREAM),
+      dot(12, 1, 4.2, CREAM),
       dot(8, 30, 3, '#EE6A1E'),
     ]),
     line('M-7 37A8.5 8.5 0 1 0 7 37', YELLOW, 3.5),
@@ -59,9 +59,13 @@ export const creatureMarks: Record<string, Art> = {
   zerno: mark(
     '#4A2C1E',
     shape('M-38-46Q0-26 38-46V6C38 60-38 60-38 6Z', '#E5A552'),
-    mirrored([dot(17, -12, 17, CREAM), dot(16, -12, 7.5, INK)]),
-    shape('M-6-2H6L0 11Z', INK),
-    oval(0, 28, 16, 11.5, '#4A2C1E'),
-    line('M-14 30Q-6 23 0 28T14 26', '#E5A552', 2.6),
+    mirrored([
+      dot(17, -10, 18, CREAM),
+      oval(17, -10, 9.5, 12, '#4A2C1E'),
+      line('M18-21Q13-15 17-10T16 1', CREAM, 2.2),
+      shape('M38 4Q14 18 22 41Q38 30 38 4Z', '#B9702C'),
+    ]),
+    shape('M-7 4H7L0 18Z', '#4A2C1E'),
+    line('M-11 27q5.5 7 11 0q5.5 7 11 0', CREAM, 3),
   ),
 };

@@ -168,20 +168,7 @@ export const bakery: Family = {
     at(
       0,
       -4,
-      stretch(
-        1,
-        0.8,
-        at(
-          0,
-          0,
-          [
-            mottled('#C9741F', kalach(lit('#FBD27C', '#E89E3A', '#BE681E'))),
-            dusting([0, 12, 52, 10], '#FFF4DE'),
-          ],
-          0.92,
-          -16,
-        ),
-      ),
+      stretch(1, 0.8, at(0, 0, [kalach(CRUST), dusting([0, 12, 52, 10], '#FFF4DE')], 0.92, -16)),
     ),
   ),
   croissant: dish('blue', at(0, 0, croissant(), 1, -14)),

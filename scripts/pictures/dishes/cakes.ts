@@ -11,6 +11,7 @@ import {
   box,
   CELADON,
   cherry,
+  CHOCOLATE,
   chunk,
   COBALT,
   coffeeBean,
@@ -51,7 +52,6 @@ import {
 } from '../kit';
 
 const CREAM = '#FFF8E6';
-const CHOCOLATE = '#4E2312';
 
 const repeated = (count: number, ...strata: Stratum[]): Stratum[] =>
   Array.from({ length: count }, () => strata).flat();

@@ -1,36 +1,30 @@
 import {
   around,
-  type Art,
   at,
   ball,
   beef,
   big,
   blurred,
-  board,
   bowl,
   box,
   carrot,
   cherryTomato,
   chilli,
+  chunk,
   CLAY,
   copies,
   crumbed,
   CRUST,
-  cube,
   cucumber,
-  dark,
   dill,
-  dip,
   dish,
   dollop,
   dot,
   down,
-  fade,
+  drizzle,
   type Family,
   glossy,
-  grain,
   grilledChicken,
-  grillMarks,
   groats,
   GZHEL,
   heap,
@@ -47,7 +41,6 @@ import {
   oval,
   painted,
   parsley,
-  pepper,
   plate,
   plump,
   PORCELAIN,
@@ -56,16 +49,11 @@ import {
   ring,
   rosemary,
   row,
-  scallion,
   scatter,
-  sesame,
   shape,
   shine,
-  shred,
-  shrimp,
   skillet,
   steam,
-  STONE,
   stretch,
   times,
 } from '../kit';
@@ -93,25 +81,7 @@ const babyPotato = [
 const cabbageRoll = [
   glossy(4, box(0, 0, 92, 42, 20, ball('#D3D584'))),
   line('M-38 4Q0-4 38 2M-20 1L-8-14M0-1L14-14M-14 1L0 15M10 0L24 14', '#F1F2C4', 1.8),
-  glossy(1.5, at(4, -6, puddle('#DC4A1E'), 0.46)),
-];
-const asparagus = [
-  box(0, 0, 110, 7, 3.5, down('#8CC84B', '#3F8A2A')),
-  oval(56, 0, 11, 5.5, ball('#3F8A2A')),
-];
-
-/** A thick cut: the outline is repeated lower down for its side. */
-const cut = (outline: string, color: string, ...surface: Art[]): Art => [
-  plump(
-    2.5,
-    times(3, (i) => at(0, 14 - i * 5, shape(outline, dark(color, 0.25)))),
-  ),
-  glossy(2.5, painted(shape(outline, ball(color)), surface)),
-];
-
-const rib = [
-  plump(1.5, box(0, 6, 9, 100, 4.5, '#F3E2C2')),
-  glossy(3, mottled('#481408', box(0, 0, 27, 80, 11, ball('#A23C18')))),
+  at(0, -2, drizzle('#DC4A1E', 4, 24, 3.6)),
 ];
 
 const smelt = [
@@ -150,24 +120,19 @@ const pot = [
   at(0, -66, steam, 0.9),
 ];
 
-const courgette = (skin: string): Art =>
-  painted(dot(0, 0, 17, skin), dot(0, 0, 14.5, '#F0DE9A'), grillMarks(4, 9));
-const sweetPepper = (color: string): Art =>
-  painted(box(0, 0, 44, 19, 9, ball(color)), grillMarks(4, 10));
-
 export const mains: Family = {
   stroganoff: dish(
     'cocoa',
     plate(
       PORCELAIN,
       at(-36, -8, mash, 1.15),
-      glossy(2, at(24, 18, stretch(1.1, 1.25, puddle('#D3A066')))),
+      glossy(2, at(24, 18, stretch(1.1, 1.25, puddle('#EBC894')))),
       heap(
         17,
         [24, 16, 42, 22],
-        shred('#8A4A28', 24, 9),
-        shred('#A8683A', 22, 8),
-        big(mushroom, 0.85),
+        stretch(1.15, 0.7, beef),
+        stretch(1.1, 0.7, chunk('#A8683A')),
+        mushroom,
       ),
       scatter(12, [24, 8, 36, 20], herb),
       at(-54, 36, gherkins),
@@ -222,7 +187,7 @@ export const mains: Family = {
   golubtsy: dish(
     'green',
     plate(
-      CLAY,
+      PORCELAIN,
       glossy(2, at(0, 14, big(puddle('#D5451C'), 1.55))),
       copies(cabbageRoll, [-24, -16, 1, -16], [34, 4, 1, -22], [-22, 26, 1, -10]),
       at(46, 38, dollop(), 0.9),
@@ -230,33 +195,6 @@ export const mains: Family = {
     ),
   ),
   'pot-roast': dish('ember', pot),
-  steak: dish(
-    'red',
-    board(
-      at(
-        -10,
-        0,
-        cut(
-          'M-68-4C-72-34-30-46 6-40C44-44 74-26 70 0C66 26 30 22 10 30C-24 42-64 28-68-4Z',
-          '#94431F',
-          mottled('#5A200C', box(0, 0, 150, 90, 0, ball('#9E4A24'))),
-          grillMarks(7, 19),
-          scatter(22, [0, -4, 54, 26], grain('#FFF6E6', 1.5), pepper),
-        ),
-      ),
-      glossy(1.5, at(-12, -14, cube('#FFE98A', 20))),
-      at(8, 6, rosemary, 1.2, -20),
-      glossy(2, copies(cherryTomato, [76, 32, 1.4], [54, 44, 1.4])),
-    ),
-  ),
-  ribs: dish(
-    'ember',
-    board(
-      at(-8, 0, row(6, 24, rib), 1, -12),
-      scatter(30, [-8, 0, 62, 28], sesame, sesame, scallion),
-      at(72, 38, dip('#7A1E0E')),
-    ),
-  ),
   'fish-fried': dish(
     'blue',
     plate(
@@ -264,35 +202,6 @@ export const mains: Family = {
       copies(smelt, [-4, -24, 1.1, -10], [0, -2, 1.25, -8], [2, 22, 1.25, -6]),
       plump(2, copies(lemon, [34, 46, 1.15], [10, 50, 1.1])),
       at(-34, 46, dill, 1.2, -70),
-    ),
-  ),
-  'salmon-steak': dish(
-    'teal',
-    plate(
-      STONE,
-      plump(1.5, copies(asparagus, [-4, 34, 1.1, -6], [0, 44, 1, -6], [-10, -30, 1, -10])),
-      at(
-        -4,
-        -6,
-        cut(
-          'M-62-14Q-62-26-48-26L52-20Q66-18 66-4V8Q64 18 50 18L-50 22Q-62 22-62 10Z',
-          '#FB8A4E',
-          row(10, 13, line('M-4-28Q10-2-4 24', '#FFD2B0', 1.8)),
-          fade(0.6, grillMarks(4, 27)),
-        ),
-        1.05,
-        -10,
-      ),
-      plump(2, at(34, -16, stretch(1.3, 1, lemon))),
-      at(-12, -10, dill, 1.3, -60),
-    ),
-  ),
-  'shrimp-grilled': dish(
-    'ember',
-    skillet(
-      glossy(2, around(7, [0, 4, 56, 28], big(shrimp, 1.45), at(0, 0, shrimp, 1.45, 40))),
-      plump(2, at(0, 2, lemon, 1.3)),
-      scatter(34, [0, 4, 72, 38], herb, pepper, herb),
     ),
   ),
   mussels: dish(
@@ -311,22 +220,6 @@ export const mains: Family = {
       heap(16, [0, 6, 66, 34], babyPotato),
       scatter(26, [0, -2, 62, 32], herb),
       at(4, -16, dill, 1.2, 60),
-    ),
-  ),
-  'vegetables-grilled': dish(
-    'green',
-    plate(
-      PORCELAIN,
-      heap(
-        12,
-        [0, 10, 62, 32],
-        courgette('#3F8A2A'),
-        sweetPepper('#E2331F'),
-        big(courgette('#4E2450'), 1.15),
-        sweetPepper('#FBBF1C'),
-        cherryTomato,
-      ),
-      at(0, -8, rosemary, 1.1, -20),
     ),
   ),
 };

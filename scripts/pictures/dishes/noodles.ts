@@ -117,8 +117,28 @@ const wok = (carton: string, noodle: string, ...pieces: Art[]): Art => [
   ),
 ];
 
+/** Noodles twirled into a mound on a plate. */
 const nest = (glaze: Glaze, color: string, width: number, ...toppings: Art[]): Art =>
-  plate(glaze, noodles(color, [0, 2, 72, 40], width), toppings);
+  plate(
+    glaze,
+    plump(3, oval(0, 12, 80, 47, dark(color, 0.3))),
+    times(14, (i) => {
+      const coil: Area = [((i * 5) % 7) * 1.6 - 5, 12 - i * 1.5, 79 - i * 1.8, 46 - i * 1.1];
+      return at(
+        0,
+        0,
+        [
+          ring(...coil, dark(color, 0.28), width + 2),
+          ring(...coil, color, width + 0.4),
+          ring(...coil, light(color, 0.4), width / 4),
+        ],
+        1,
+        ((i * 3) % 5) * 3 - 6,
+      );
+    }),
+    noodles(color, [0, -8, 56, 30], width),
+    at(0, -6, toppings, 1.08),
+  );
 const parmesan = scatter(26, [0, -14, 30, 15], shred('#FFF6D8', 6, 2));
 
 const lasagna = [

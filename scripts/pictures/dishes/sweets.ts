@@ -4,9 +4,9 @@ import {
   at,
   ball,
   barrel,
-  berries,
   blurred,
   box,
+  CHOCOLATE,
   chunk,
   COBALT,
   copies,
@@ -17,8 +17,8 @@ import {
   dish,
   dot,
   drizzle,
-  drum,
   dusting,
+  fade,
   type Family,
   glossy,
   grainy,
@@ -48,10 +48,8 @@ import {
   strew,
   swirl,
   times,
-  wall,
 } from '../kit';
 
-const CHOCOLATE = '#5A2A14';
 const PINK = '#F9789E';
 
 const sprinkles = ['#FFFFFF', '#FFD83A', '#58C4F0', '#7ED45A'].map((color) => shred(color, 7, 3));
@@ -62,9 +60,13 @@ const ICING =
   'M-84-8C-84-88 84-88 84-8C84 10 74 12 68 22C62 38 48 28 38 36C26 52 10 38 0 40C-14 52-28 44-36 36C-50 30-60 38-68 20C-74 12-84 8-84-8ZM-32-13A32 21 0 1 0 32-13A32 21 0 1 0-32-13Z';
 
 const pyshka = [
-  plump(4, mottled('#C9741F', ring(0, 0, 30, 21, ball('#EDAA44'), 23))),
-  blurred(3.5, ring(0, -4, 29, 20, '#FFFFFF90', 11)),
-  blurred(1.6, crumbed('#F6DDB0', line('M-30-8A31 22 0 0 1 28-12', '#FFFFFF', 9))),
+  plump(4, mottled('#BE661A', ring(0, 0, 29, 20, ball('#E59A34'), 27))),
+  fade(0.6, blurred(3, line('M-31-1A30 21 0 1 1 10 16', '#FFFFFF', 9))),
+  around(
+    14,
+    [0, -3, 29, 19],
+    ...[30, 31, 32].map((count) => scatter(count, [0, 0, 10, 7], dot(0, 0, 0.45, '#FFFFFF'))),
+  ),
 ];
 
 const eclair = (icing: string, ...toppings: Art[]): Art => [
@@ -106,34 +108,6 @@ const cookie = [
   strew(9, [0, -1, 38, 25], chunk(CHOCOLATE, 0.46), chunk(CHOCOLATE, 0.34)),
 ];
 
-const scoop = (color: string, ripple = dark(color, 0.08)): Art => [
-  plump(
-    4,
-    mottled(
-      ripple,
-      dot(0, 0, 40, color),
-      times(7, (i) => oval(i * 12 - 36, 33 - (i - 3) ** 2 * 1.4, 11, 9, color)),
-    ),
-  ),
-  blurred(0.8, line('M-34 16Q-24 26-14 22Q0 30 12 23Q26 26 34 15', dark(color, 0.18), 1.8)),
-  shine(-14, -22, 13, 6, -30),
-];
-
-const lattice = row(9, 15, line('M0-110V110', '#A9601C', 2.2));
-const wafer = (outline: string): Art =>
-  plump(
-    3,
-    painted(shape(outline, barrel('#EDB45C')), copies(lattice, [0, 50, 1, 38], [0, 50, 1, -38])),
-  );
-
-const waferStick = plump(
-  1.5,
-  painted(
-    box(0, 0, 13, 90, 3, '#F3CE88'),
-    times(6, (i) => line(`M-8 ${i * 16 - 36}l16-9`, CHOCOLATE, 4)),
-  ),
-);
-
 export const sweets: Family = {
   donut: dish(
     'violet',
@@ -158,7 +132,11 @@ export const sweets: Family = {
   ),
   pyshki: dish(
     'blue',
-    plate(COBALT, copies(pyshka, [-40, -8], [42, -6], [-32, 30], [36, 30], [0, -14, 1.1, -8])),
+    plate(
+      COBALT,
+      dusting([0, 34, 76, 26]),
+      copies(pyshka, [-40, -8, 1.15, -8], [42, -4, 1.15, 10], [-2, 26, 1.25, -4]),
+    ),
   ),
   eclair: dish(
     'cocoa',
@@ -250,48 +228,5 @@ export const sweets: Family = {
     at(0, 0, swirl('#FBA4BE'), 1.2),
     scatter(18, [0, -22, 42, 28], ...sprinkles),
     glossy(2, at(4, -82, strawberry, 1.6, 14)),
-  ),
-  'ice-cream-vanilla': dish(
-    'blue',
-    at(
-      0,
-      0,
-      [
-        at(40, -66, waferStick, 1, 26),
-        wafer('M-52 6H52L40 96Q0 110-40 96Z'),
-        plump(2, at(0, -4, wall(58, 13, 16, barrel('#F0BE6A'), 0.96))),
-        at(0, -44, scoop('#FFF6DA'), 1.3),
-      ],
-      1,
-      -6,
-    ),
-  ),
-  'ice-cream-berry': dish(
-    'berry',
-    at(
-      0,
-      0,
-      [
-        wafer('M-42 14H42L4 118Q0 124-4 118Z'),
-        at(0, -12, scoop('#A862C4', '#7A3496'), 1.08),
-        at(0, -64, scoop('#FB9CB4', '#EE4E72')),
-        berries(3, [0, -100, 16, 4]),
-      ],
-      1,
-      18,
-    ),
-  ),
-  'ice-cream-chocolate': dish(
-    'amber',
-    at(0, 92, drum(40, 11, 4, '#A9CCDD', ball('#DDF0F8'))),
-    box(0, 74, 15, 40, 6, barrel('#C4E2EE')),
-    oval(0, 4, 82, 20, '#8FB4C6'),
-    at(52, -60, waferStick, 1, 28),
-    at(0, -52, scoop('#8F5430')),
-    copies(scoop('#74391B'), [-35, -10, 0.95, -8], [35, -10, 0.95, 8]),
-    strew(16, [0, -42, 52, 32], cube('#EBC48A', 6)),
-    plump(3, shape('M-82 4C-64 30 64 30 82 4C78 48 40 66 0 66S-78 48-82 4Z', barrel('#CDE8F2'))),
-    shine(-44, 38, 20, 4, 30),
-    at(-4, -90, mint, 1.1),
   ),
 };

@@ -47,6 +47,8 @@ export const ball = (color: string): string => lit(light(color, 0.25), color, da
 export const barrel = (color: string): string =>
   across(dark(color, 0.12), light(color, 0.18), color, dark(color, 0.12), dark(color, 0.36));
 
+export const CHOCOLATE = '#542613';
+export const DOUGH = '#FBEFD2';
 export const GOLD: string = lit('#FFEC99', '#F5C518', '#D99400');
 export const CRUST: string = lit('#F3B04C', '#D9822B', '#A9531A');
 export const STEEL: string = across('#9AA5AE', '#FFFFFF', '#CBD3D9', '#A3AEB7', '#6F7B85');

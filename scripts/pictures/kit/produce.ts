@@ -1,5 +1,5 @@
 import { plump } from './effects';
-import { bead, cube, grain, grillMarks } from './garnish';
+import { bead, cube, grain, grillMarks, shred } from './garnish';
 import { ball, dark, down, light, lit, outward } from './paint';
 import { type Area, scatter, strew } from './scatter';
 import {
@@ -94,7 +94,7 @@ export const avocado: Art = [
   ),
 ];
 
-export const citrus = (color: string): Art => [
+const citrus = (color: string): Art => [
   dot(0, 0, 15, color),
   dot(0, 0, 13.2, light(color, 0.8)),
   rosette(8, slab('M0-2.5L-3.4-10.8Q0-12 3.4-10.8Z', light(color, 0.2), 0.4)),
@@ -186,3 +186,7 @@ export const wheatEar: Art = plump(
   ),
   oval(0, -45, 4, 8.5, ball('#F4CE6A')),
 );
+
+export const banana: Art = [oval(0, 0, 12, 9, '#FBEDB4'), rosette(5, dot(0, -3, 0.9, '#B8975A'))];
+
+export const redCabbage: Art = [shred('#8E2C86', 26, 5), shred('#DDA6DA', 24, 1.4)];

@@ -61,6 +61,9 @@ export const bowl = ({ body, trim }: Glaze, liquid: string, ...layers: Art[]): A
   inside(shape('M-91 0A91 50 0 0 0 91 0L125-125H-125Z', '#000000'), layers),
 ];
 
+/** Where pieces lie on a `plate`. */
+export const ON_PLATE: Area = [0, 3, 64, 33];
+
 export const plate = ({ body, trim }: Glaze, ...layers: Art[]): Art => [
   oval(0, 15, 102, 66, barrel(dark(body, 0.3))),
   oval(0, 8, 105, 67, lit(light(body, 0.2), body, dark(body, 0.12))),
