@@ -36,6 +36,21 @@ end $$;
 create trigger create_profile after insert on auth.users
   for each row execute function private.create_profile();
 
+-- Auth lets anyone sign up with another person's address and a password of their own, which starts
+-- to work when the owner confirms the address by entering a code. So that code clears it.
+create function private.clear_password() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  new.encrypted_password := null;
+  return new;
+end $$;
+
+create trigger clear_unproven_password before update of confirmation_token, recovery_token on auth.users
+  for each row when (
+    old.confirmation_sent_at is not null
+    and old.email_confirmed_at is null and new.email_confirmed_at is not null
+  ) execute function private.clear_password();
+
 -- A token outlives a deleted account, so a valid token alone proves nothing.
 create function private.customer_id() returns uuid
 language plpgsql stable set search_path = '' as $$

@@ -6,7 +6,7 @@ import { cancelOrder } from '@/dev/placement';
 import { type Customer, signInByCode } from '@/dev/signIn';
 import { addTestLogins, TEST_LOGINS } from '@/dev/testLogins';
 
-import { createCustomer, profileOf } from './support/customers';
+import { createCustomer, freshEmail, profileOf } from './support/customers';
 import { sql } from './support/database';
 import { placeOrder } from './support/orders';
 import { refusalOf } from './support/outcomes';
@@ -34,6 +34,14 @@ test('the first sign-in makes a profile, and the next finds it', async () => {
     firstOrderCodeHeldBy: null,
   });
   expect((await profileOf(await signInByCode(customer.email))).id).toBe(customer.id);
+});
+
+test("a password that a stranger signed up with does not open the address owner's account", async () => {
+  const login = { email: freshEmail(), password: 'chosen-by-a-stranger' };
+  expect((await guestClient().auth.signUp(login)).error).toBeNull();
+  await signInByCode(login.email);
+  const { error } = await guestClient().auth.signInWithPassword(login);
+  expect(error?.code).toBe('invalid_credentials');
 });
 
 test('name and phone are saved, and empty text clears them', async () => {
