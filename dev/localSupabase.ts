@@ -38,11 +38,11 @@ export function localSupabase(): LocalSupabase {
   return settings;
 }
 
-async function answers(method: string, path: string): Promise<boolean> {
+async function answers(path: string, request?: RequestInit): Promise<boolean> {
   try {
     const { url, publishableKey } = localSupabase();
     const headers = { apikey: publishableKey };
-    return (await fetch(url + path, { method, headers, signal: AbortSignal.timeout(5000) })).ok;
+    return (await fetch(url + path, { ...request, headers, signal: AbortSignal.timeout(5000) })).ok;
   } catch {
     return false;
   }
@@ -50,8 +50,8 @@ async function answers(method: string, path: string): Promise<boolean> {
 
 /** The data API and the Edge Functions come up separately, and after the command has returned. */
 export const isSupabaseUp = async (): Promise<boolean> =>
-  (await answers('GET', '/rest/v1/city_zones?select=city')) &&
-  answers('OPTIONS', '/functions/v1/order-status');
+  (await answers('/rest/v1/city_zones?select=city')) &&
+  answers('/functions/v1/suggest-address', { method: 'POST', body: '{"query":""}' });
 
 const supabaseUp = (): Promise<boolean> => until('Supabase to answer', isSupabaseUp, 180_000);
 
@@ -73,8 +73,8 @@ export async function startSupabase(projectDir?: string): Promise<void> {
 export const stopSupabase = (): Promise<void> => runSupabase(['stop']);
 
 /** Leaves Supabase running, with only the migrations and the demo catalogue in its database. */
-export async function resetSupabase(): Promise<void> {
-  if (!(await isSupabaseUp())) await runSupabase(['start']);
-  await runSupabase(['db', 'reset']);
+export async function resetSupabase(projectDir?: string): Promise<void> {
+  if (!(await isSupabaseUp())) await runSupabase(['start'], projectDir);
+  await runSupabase(['db', 'reset'], projectDir);
   await supabaseUp();
 }

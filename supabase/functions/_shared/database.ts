@@ -2,14 +2,17 @@ import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-j
 
 import { refusalSchema, Refused } from './domain/refusal.ts';
 
-const connect = (keyName: string) =>
-  createClient(Deno.env.get('SUPABASE_URL') ?? '', Deno.env.get(keyName) ?? '', {
+/** Supabase gives a function each kind of key as a JSON object of keys by name. */
+const defaultKey = (variable: string): string => JSON.parse(Deno.env.get(variable) ?? '{}').default;
+
+const connect = (keysVariable: string) =>
+  createClient(Deno.env.get('SUPABASE_URL') ?? '', defaultKey(keysVariable), {
     auth: { persistSession: false, autoRefreshToken: false },
   });
 
 /** Sees what a guest sees. */
-export const database = connect('SUPABASE_ANON_KEY');
-const trustedDatabase = connect('SUPABASE_SERVICE_ROLE_KEY');
+export const database = connect('SUPABASE_PUBLISHABLE_KEYS');
+const trustedDatabase = connect('SUPABASE_SECRET_KEYS');
 
 /** A query's data. A SQL exception whose message is a refusal code is thrown as that refusal. */
 export function dataOf<T>({ data, error }: PostgrestSingleResponse<T>): T {
