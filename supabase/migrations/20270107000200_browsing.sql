@@ -6,6 +6,11 @@ create function private.page_size(asked integer) returns integer
 language sql immutable
 return least(greatest(asked, 0), 100);
 
+-- Lists of ids arrive as JSON: an array argument nested over six deep would be a server error.
+create function private.ids_in(list jsonb) returns uuid[]
+language sql immutable strict
+return array(select jsonb_array_elements_text(list)::uuid);
+
 -- An independent venue is a chain of one.
 create function private.chain_of(v public.venues) returns text
 language sql immutable
@@ -29,21 +34,18 @@ return json_build_object(
   'available', i.available, 'optionGroups', i.option_groups
 );
 
-create function private.dish_hit_json(item_id uuid) returns json
-language plpgsql stable set search_path = '' as $$
-begin
-  return (
-    select json_build_object('item', private.item_json(i), 'venue', private.venue_json(v))
-    from public.menu_items i join public.venues v on v.id = i.venue_id where i.id = item_id
-  );
-end $$;
+create function private.dish_hit_json(i public.menu_items, v public.venues) returns json
+language sql stable
+return json_build_object('item', private.item_json(i), 'venue', private.venue_json(v));
 
 create function public.nearby_venues(
   city public.city, lat double precision, lng double precision,
-  cuisine text default null, only_ids uuid[] default null,
+  cuisine text default null, only_ids jsonb default null,
   skip integer default 0, take integer default 20
 ) returns json
 language plpgsql stable security definer set search_path = '' as $$
+declare
+  ids constant uuid[] := private.ids_in(only_ids);
 begin
   return (
     with in_range as (
@@ -51,7 +53,7 @@ begin
     ), wanted as not materialized (
       select id, distance_m from in_range
       where (cuisine is null or cuisine = any (cuisines))
-        and (only_ids is null or id = any (only_ids))
+        and (ids is null or id = any (ids))
     ), page as (
       select * from wanted
       order by distance_m, id offset greatest(skip, 0) limit private.page_size(take)

@@ -79,20 +79,23 @@ begin
       select *, row_number() over (partition by chain order by closed, distance_m, id) as turn
       from in_range order by turn, closed, distance_m
     ), menus as (
-      -- Opening at most 30 menus keeps search flat. Each chain's best branch goes before any second.
+      -- Search stays flat by stopping at 30 menus or 150 dishes, each chain's best branch first.
       select * from in_turn
       where (select m.words @@ meant from private.menu_words m where m.venue_id = in_turn.id)
       order by turn, closed, distance_m limit 30
-    ), dishes as (
-      select distinct on (chain, dish.name) dish.*, closed, distance_m
+    ), matches as (
+      select dish.*, chain, turn, closed, distance_m
       from menus, lateral (
         select i.id, i.name collate "C", length(i.search_words) as word_count,
           private.match_rank(i.search_words, whole, begun, meant) as rank
         from public.menu_items i
         join public.menu_categories c on (c.venue_id, c.id) = (i.venue_id, i.category_id)
         where i.venue_id = menus.id and i.available and (i.search_words || c.search_words) @@ meant
+        order by rank, word_count, name limit 30
       ) dish
-      order by chain, dish.name, turn
+      order by turn, closed, distance_m limit 150
+    ), dishes as (
+      select distinct on (chain, name) * from matches order by chain, name, turn
     )
     select json_build_object(
       'venues', array(
@@ -100,7 +103,10 @@ begin
         from (select id from in_range where rank > 0 order by rank, distance_m, id limit 20) best
       ),
       'dishes', array(
-        select private.dish_hit_json(id)
+        select (
+          select private.dish_hit_json(i, v)
+          from public.menu_items i join public.venues v on v.id = i.venue_id where i.id = best.id
+        )
         from (select id from dishes order by rank, closed, word_count, distance_m, name limit 30) best
       )
     )

@@ -19,20 +19,21 @@ begin
   ));
 end $$;
 
-create function public.set_favourites(venue_ids uuid[], favourite boolean) returns json
+create function public.set_favourites(venue_ids jsonb, favourite boolean) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   customer uuid := private.lock_customer(auth.uid());
+  ids constant uuid[] := private.ids_in(venue_ids);
 begin
   if favourite then
     insert into public.favourites (profile_id, venue_id)
-    select customer, id from public.venues where id = any (venue_ids)
+    select customer, id from public.venues where id = any (ids)
     on conflict do nothing;
     if (select count(*) from public.favourites where profile_id = customer) > 200 then
       raise exception 'too_many_favourites';
     end if;
   elsif not favourite then
-    delete from public.favourites where profile_id = customer and venue_id = any (venue_ids);
+    delete from public.favourites where profile_id = customer and venue_id = any (ids);
   end if;
   return public.my_favourites();
 end $$;

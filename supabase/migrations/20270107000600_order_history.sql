@@ -92,7 +92,9 @@ begin
       where profile_id = customer and status = 'delivered' order by number desc limit 50
     )
     -- A chain's dish counts once, at the nearest of the branches that it was ordered from.
-    select private.dish_hit_json((array_agg(i.id order by distance_m))[1])
+    select private.dish_hit_json(
+      (array_agg(i order by distance_m, i.id))[1], (array_agg(venue order by distance_m, i.id))[1]
+    )
     from recent
     cross join jsonb_to_recordset(lines) line ("itemId" uuid, qty integer)
     join public.menu_items i on i.id = line."itemId" and i.available

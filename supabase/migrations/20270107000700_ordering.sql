@@ -33,14 +33,14 @@ begin
 end $$;
 
 create function public.order_facts(
-  venue_id uuid, item_ids uuid[], lat double precision, lng double precision,
+  venue_id uuid, item_ids jsonb, lat double precision, lng double precision,
   promo_code text default null, idempotency_key text default null
 ) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   customer uuid := private.customer_id();
   profile json := public.my_profile();
-  offer json := private.offer_json(venue_id, item_ids, promo_code);
+  offer json := private.offer_json(venue_id, private.ids_in(item_ids), promo_code);
   -- Read last: if the profile already shows a twin request's spend, its order is seen too.
   placed json := private.order_with_key(customer, idempotency_key);
 begin
@@ -62,7 +62,7 @@ declare
   o public.orders := jsonb_populate_record(null::public.orders, priced);
   customer uuid := private.lock_customer(o.profile_id);
   placed json := private.order_with_key(customer, o.idempotency_key);
-  item_ids uuid[] := array(select line ->> 'itemId' from jsonb_array_elements(o.lines) line);
+  item_ids uuid[] := private.ids_in(jsonb_path_query_array(o.lines, '$[*].itemId'));
   offer json := private.offer_json(o.venue_id, item_ids, o.promo_code);
   first_order_code boolean := coalesce((offer #>> '{promo,firstOrderOnly}')::boolean, false);
 begin

@@ -5,7 +5,7 @@ import type { Quote } from '@domain/quote';
 
 import { createCustomer } from './support/customers';
 import { sql } from './support/database';
-import { createPromo, placementAt, placeOrder } from './support/orders';
+import { createPromo, type OrderPlan, placementAt, placeOrder } from './support/orders';
 import { outcomesOf, refusalOf, times } from './support/outcomes';
 import { createVenue, emptyGround, type TestVenue } from './support/venues';
 
@@ -60,6 +60,39 @@ test.each([
     });
   },
 );
+
+const letters = (count: number) => 'я'.repeat(count);
+const pieWith = (optionIds: string[]) => [{ ...buildLine(kitchen.dish('Pie'), [], 1), optionIds }];
+
+test.each<[string, number, (size: number) => OrderPlan]>([
+  ['lines.0.optionIds', 50, (size) => ({ lines: pieWith(times(size, String)) })],
+  ['lines.0.optionIds.0', 100, (size) => ({ lines: pieWith([letters(size)]) })],
+  ['changeFrom', 10_000_000, (changeFrom) => ({ changeFrom })],
+  ['promoCode', 40, (size) => ({ promoCode: letters(size) })],
+  ['idempotencyKey', 100, (size) => ({ idempotencyKey: letters(size) })],
+])("an order's %s is limited to %i", async (field, max, sized) => {
+  const refusalAt = (size: number) => refusalOf(placeOrder(customer, kitchen, sized(size)));
+  expect((await refusalAt(max))?.code).not.toBe('invalid_request');
+  expect(await refusalAt(max + 1)).toMatchObject({ code: 'invalid_request', field });
+});
+
+test('a typed address has up to 300 characters', async () => {
+  const suggest = (length: number) =>
+    refusalOf(callFunction(customer.client, 'suggest-address', { query: letters(length) }));
+  expect(await suggest(300)).toBeNull();
+  expect(await suggest(301)).toEqual({
+    code: 'invalid_request',
+    field: 'query',
+    reason: 'too_long',
+  });
+});
+
+test('a name has up to 60 characters', async () => {
+  const save = (length: number) =>
+    callSql(customer.client, 'save_contact', { display_name: letters(length), phone: '' });
+  expect(await save(60)).toMatchObject({ displayName: letters(60) });
+  await expect(save(61)).rejects.toThrow('profiles_display_name_check');
+});
 
 test('a customer has up to 10 open orders, not counting those stuck for a day', async () => {
   const place = () => placeOrder(customer, kitchen);

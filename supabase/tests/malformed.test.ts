@@ -2,6 +2,7 @@ import { assert, asyncProperty, constantFrom, json, oneof } from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
 import { localSupabase } from '@/dev/localSupabase';
+import { CITY_CENTRES } from '@domain/geo';
 import { orderSchema } from '@domain/order';
 import { refusalSchema } from '@domain/refusal';
 import { subtotalOf } from '@domain/totals';
@@ -92,18 +93,36 @@ function fuzz(shapes: unknown[], check: (body: string) => Promise<void>): Promis
   return assert(holds, { seed: 1, numRuns: shapes.length * 20, endOnFailure: true });
 }
 
+/** Ages what a call wrote, or its limit would turn later calls away before they could write. */
+const stayUnderLimits = () => sql`
+  with past (at) as (select now() - interval '2 days'),
+    aged_orders as (
+      update orders set created_at = at from past
+      where profile_id = ${world.owner.id} and id <> ${world.orderId}
+    ),
+    aged_feedback as (update feedback set created_at = at from past where profile_id = ${world.owner.id})
+  update private.wrong_codes set tried_at = at from past where profile_id = ${world.owner.id}`;
+
 const inputOf = ({ input }: Endpoint) => input?.(world) ?? {};
+
+const fuzzFunction = (name: string, input: object) =>
+  fuzz(withHoles(input), async (body) => {
+    const reply = await send(`functions/v1/${name}`, body);
+    const { error } = await reply.json();
+    expect(reply.status).toBeLessThan(500);
+    if (!reply.ok)
+      expect(refusalSchema.parse(error).code).not.toMatch(/open_orders|attempts|feedback/);
+    await stayUnderLimits();
+  });
+
+test('suggest-address answers a malformed pin with a refusal, never a failure', () =>
+  fuzzFunction('suggest-address', { point: CITY_CENTRES.spb }));
 
 describe.each(Object.entries(EDGE_FUNCTIONS))('%s', (name, endpoint) => {
   const path = `functions/v1/${name}`;
 
   test('answers malformed input with a refusal, never a failure', () =>
-    fuzz(withHoles(inputOf(endpoint)), async (body) => {
-      const reply = await send(path, body);
-      const { error } = await reply.json();
-      expect(reply.status).toBeLessThan(500);
-      if (!reply.ok) refusalSchema.parse(error);
-    }));
+    fuzzFunction(name, inputOf(endpoint)));
 
   test.each([
     ['text that is not JSON', 'POST', '{"orderId":', 400, 'invalid_request'],
@@ -123,11 +142,18 @@ describe.each(Object.entries(EDGE_FUNCTIONS))('%s', (name, endpoint) => {
   });
 
   test('answers a preflight that the browser may cache', async () => {
-    const headers = { 'Access-Control-Request-Headers': 'authorization' };
+    const headers = {
+      Origin: 'http://127.0.0.1:8081',
+      'Access-Control-Request-Method': 'POST',
+      'Access-Control-Request-Headers': 'authorization',
+    };
     const reply = await fetch(`${url}/${path}`, { method: 'OPTIONS', headers });
     expect(Object.fromEntries(reply.headers)).toMatchObject({
       'access-control-allow-headers': 'authorization',
-      'access-control-max-age': '86400',
+      // The official CLI's gateway answers in the function's place, and sets no age.
+      ...(!reply.headers.get('Server')?.startsWith('kong') && {
+        'access-control-max-age': '86400',
+      }),
     });
   });
 });
@@ -138,8 +164,6 @@ test.each(
   fuzz(withHoles(inputOf(endpoint)).slice(1), async (body) => {
     const reply = await send(`rest/v1/rpc/${name}`, body);
     const text = await reply.text();
-    // PostgreSQL turns away an array of over six dimensions before the function starts.
-    if (text.includes('number of array dimensions')) return;
     expect(reply.status >= 500 ? text : null).toBeNull();
   }),
 );

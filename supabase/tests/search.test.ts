@@ -154,6 +154,13 @@ test('in a crowded district results are bounded, and a rare dish at the far edge
   expect((await search(here, 'пицца груша')).dishes).toHaveLength(1);
 });
 
+test('one huge menu next door does not crowd out a better match farther away', async () => {
+  const here = await emptyGround(64);
+  await createVenue({ ...here, dishes: times(400, (n) => dish(`Сырники ${n}`, 'Syrniki')) });
+  await createVenue({ ...kmNorth(here, 5), dishes: [dish('Сыр', 'Cheese')] });
+  expect((await search(here, 'сыр')).dishes[0]?.item.name).toBe('Сыр');
+});
+
 test('search and the domain agree on when a venue is open', async () => {
   const moments = await sql<{ openFrom: string; openTo: string; time: string; open: boolean }[]>`
     with marks (mark) as (select unnest('{00:00, 01:59, 02:00, 17:59, 18:00, 23:59}'::time[]))
