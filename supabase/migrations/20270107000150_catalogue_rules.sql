@@ -68,18 +68,22 @@ end $$;
 
 create index venues_by_place on public.venues using gist (point(lng, lat));
 
--- The venues of a city within 7 km of a point, on the same sphere as the domain's distanceM.
+-- On the same sphere as the domain's distanceM.
+create function private.metres_between(
+  from_lat double precision, from_lng double precision, to_lat double precision, to_lng double precision
+) returns double precision
+language sql immutable
+return 2 * 6371000 * asin(least(1, sqrt(
+  sin(radians(to_lat - from_lat) / 2) ^ 2
+  + cos(radians(from_lat)) * cos(radians(to_lat)) * sin(radians(to_lng - from_lng) / 2) ^ 2
+)));
+
+-- The venues of a city within 7 km of a point.
 create function private.venues_in_range(city public.city, lat double precision, lng double precision)
 returns table (venue public.venues, distance_m double precision)
 language sql stable as $$
   select v, distance.metres
-  from public.venues v,
-    lateral (
-      select 2 * 6371000 * asin(least(1, sqrt(
-        sin(radians(v.lat - $2) / 2) ^ 2
-        + cos(radians($2)) * cos(radians(v.lat)) * sin(radians(v.lng - $3) / 2) ^ 2
-      )))
-    ) distance (metres)
+  from public.venues v, lateral (select private.metres_between($2, $3, v.lat, v.lng)) distance (metres)
   -- 0.063 degrees of latitude is just over 7 km.
   where point(v.lng, v.lat) <@ box(
       point($3 - 0.063 / cos(radians($2)), $2 - 0.063),

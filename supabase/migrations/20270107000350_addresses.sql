@@ -20,7 +20,7 @@ create table public.addresses (
 
 create unique index one_default_address on public.addresses (profile_id) where is_default;
 
--- Two addresses lead to the same door when this is equal.
+-- What two addresses of one door have in common.
 create function private.door_of(a public.addresses) returns text
 language sql stable
 return regexp_replace(lower(concat_ws('|', a.city, a.line, a.apartment)), '[\s\u00a0]', '', 'g');
@@ -52,7 +52,9 @@ declare
   twin public.addresses;
 begin
   select * into twin from public.addresses saved
-  where profile_id = a.profile_id and id <> a.id and private.door_of(saved) = private.door_of(a);
+  where profile_id = a.profile_id and id <> a.id and private.door_of(saved) = private.door_of(a)
+    -- Two districts of a city may each have a street of this name.
+    and private.metres_between(saved.lat, saved.lng, a.lat, a.lng) < 3000;
   if found then
     delete from public.addresses where (profile_id, id) = (a.profile_id, a.id);
     a.id := twin.id;

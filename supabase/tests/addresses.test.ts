@@ -62,6 +62,12 @@ test("a guest's copy of a saved address merges into it and blanks nothing, howev
   });
 });
 
+test('a namesake street in another district is another address', async () => {
+  const zelenograd = { lat: 55.987, lng: 37.194 };
+  const both = [flat('1', { isDefault: true }), flat('1', zelenograd)];
+  expect((await save(...both)).addresses).toEqual(both);
+});
+
 test('a default address edited into another becomes that one', async () => {
   const [first, second, third] = [flat('1'), flat('2'), flat('3', { isDefault: true })];
   await save(first, second, third);
