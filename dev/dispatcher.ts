@@ -8,7 +8,7 @@ import { emitPosition, moveEta, nextStatus, setStatus } from './backOffice';
 import { backOfficeClient } from './clients';
 import { repeat } from './until';
 
-export interface Pace {
+interface Pace {
   /** How long an order stays in each status. One that is left out passes on the next round. */
   stayMs: Partial<Record<OrderStatus, number>>;
   roundMs: number;

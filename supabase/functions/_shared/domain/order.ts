@@ -10,7 +10,6 @@ import { typedText } from './text.ts';
 import { amountsSchema } from './totals.ts';
 
 export const PAYMENT_METHODS = ['cash', 'card_on_delivery'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const orderDraftSchema = z.object({
   venueId: z.guid(),
