@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { backOfficeClient, callSql, guestClient } from '@/dev/clients';
-import { menuSchema, venuePageSchema } from '@domain/catalogue';
-import { type CityPoint, delivers, distanceM } from '@domain/geo';
+import { backOfficeClient, callFunction, callSql, guestClient } from '@/dev/clients';
+import { placementOf } from '@/dev/placement';
+import { dishHitSchema, menuSchema, searchResultSchema, venuePageSchema } from '@domain/catalogue';
+import { CITY_CENTRES, type CityPoint, delivers, distanceM } from '@domain/geo';
+import { buildLine } from '@domain/lines';
 import { promoCodeSchema } from '@domain/promo';
 
+import { createCustomer } from './support/customers';
 import { sql } from './support/database';
 import { createPromo, expirePromo } from './support/orders';
 import { times } from './support/outcomes';
@@ -132,6 +137,28 @@ describe('the back office', () => {
         dishes: [{ item: { optionGroups: [SIZE, EXTRAS] }, venue: { name: 'Новая' } }],
       },
     );
+  });
+
+  test("can follow the manual's example, whose dish is found and priced", async () => {
+    const manual = readFileSync(join(__dirname, '../../docs/back-office.md'), 'utf8');
+    await sql.unsafe(/```sql([^`]+)```/.exec(manual)?.[1] ?? '');
+    const { dishes } = searchResultSchema.parse(
+      await callSql(guest, 'search_catalogue', {
+        city: 'moscow',
+        ...CITY_CENTRES.moscow,
+        query: 'щи',
+      }),
+    );
+    const { item, venue } = dishHitSchema.parse(
+      dishes.find((hit) => hit.venue.name === 'Щи да каша'),
+    );
+
+    const placement = placementOf(venue, [buildLine(item, ['cream'], 2)]);
+    const { client } = await createCustomer();
+    expect(await callFunction(client, 'quote-order', placement)).toMatchObject({
+      lines: [{ unitPrice: 430, problem: null }],
+      total: 1059,
+    });
   });
 
   test('may write a code in any case', async () => {
