@@ -47,6 +47,8 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*', 'testing/**', 'e2e/**', 'supabase/tests/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['{navigation,screens,components,hooks,stores}/**', 'App.tsx'],
     rules: {

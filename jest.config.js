@@ -6,9 +6,16 @@ const moduleNameMapper = {
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Only these ship code that Node cannot load as it is.
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|shopify|gorhom|postgres))',
+  ],
   moduleNameMapper,
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
-  testMatch: ['<rootDir>/{navigation,screens,components,hooks,stores,lib}/**/*.test.{ts,tsx}'],
+  testMatch: [
+    '<rootDir>/App.test.tsx',
+    '<rootDir>/{navigation,screens,components,hooks,stores,lib}/**/*.test.{ts,tsx}',
+  ],
 });
 
 const node = (displayName, folders) => ({

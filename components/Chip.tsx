@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { colors, radii, TOUCH_SIZE } from '@/lib/theme';
 
+import { Cutout } from './Cutout';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -29,7 +29,7 @@ export function Chip({ label, selected, icon, picture, style, ...props }: Props)
       {...props}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      {picture !== undefined && <Image source={picture} alt="" style={styles.picture} />}
+      {picture !== undefined && <Cutout source={picture} size={26} />}
       <Text variant="label" color={color} style={layout.shrink}>
         {label}
       </Text>
@@ -46,5 +46,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
   },
   selected: { backgroundColor: colors.gold },
-  picture: { width: 26, height: 26 },
 });

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cutouts } from '@/assets/pictures';
 import { colors } from '@/lib/theme';
 
+import { Cutout } from './Cutout';
 import { Heading, Text } from './Text';
 
 interface Props {
@@ -17,8 +17,8 @@ interface Props {
 export function Greeting({ picture, title, message }: Props): ReactElement {
   return (
     <View style={styles.greeting}>
-      <Image source={cutouts[picture]} alt="" style={styles.picture} />
-      <Heading variant="title" centred>
+      <Cutout source={cutouts[picture]} size={104} />
+      <Heading variant="title" centred style={styles.title}>
         {title}
       </Heading>
       <Text color={colors.muted} centred style={styles.message}>
@@ -30,6 +30,6 @@ export function Greeting({ picture, title, message }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   greeting: { alignItems: 'center', gap: 6, paddingVertical: 12 },
-  picture: { width: 104, height: 104, marginBottom: 6 },
+  title: { marginTop: 6 },
   message: { maxWidth: '100%' },
 });

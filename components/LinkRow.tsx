@@ -46,6 +46,6 @@ export function LinkRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, paddingVertical: 6 },
+  row: { minHeight: 48, paddingVertical: 8 },
   title: { fontSize: 16 },
 });

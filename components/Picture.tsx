@@ -25,7 +25,7 @@ const Picture = memo(function Picture({
   const photo = url && url !== failedUrl ? url : null;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={photo ? { uri: photo } : illustration}
       contentFit={photo ? 'cover' : illustrationFit}
       recyclingKey={photo}

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { cutouts } from '@/assets/pictures';
 import { colors } from '@/lib/theme';
 
 import { Button } from './Button';
+import { Cutout } from './Cutout';
 import { layout } from './layout';
 import { Heading, Text } from './Text';
 
@@ -21,8 +21,8 @@ interface Props extends PropsWithChildren {
 export function Placeholder({ picture, title, message, action, children }: Props): ReactElement {
   return (
     <View style={[layout.centre, styles.placeholder]}>
-      <Image source={cutouts[picture]} alt="" style={styles.picture} />
-      <Heading variant="title" centred>
+      <Cutout source={cutouts[picture]} size={144} />
+      <Heading variant="title" centred style={styles.title}>
         {title}
       </Heading>
       {message ? (
@@ -38,6 +38,6 @@ export function Placeholder({ picture, title, message, action, children }: Props
 
 const styles = StyleSheet.create({
   placeholder: { flexGrow: 1, gap: 10, paddingHorizontal: 24, paddingTop: 16, paddingBottom: 48 },
-  picture: { width: 144, height: 144, marginBottom: 8 },
+  title: { marginTop: 8 },
   action: { minWidth: 220, maxWidth: '100%', marginTop: 14 },
 });

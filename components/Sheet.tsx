@@ -30,6 +30,8 @@ interface Props extends PropsWithChildren {
 function Layer({ label, onClose, children }: Omit<Props, 'footer'>): ReactElement {
   const scrim = (
     <View
+      // Takes the browser's first focus, which would otherwise scroll to an option.
+      tabIndex={-1}
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.scrim]}

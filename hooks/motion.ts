@@ -21,3 +21,12 @@ export function useEntrance(duration: number = MOTION_MS): Animated.Value {
 
   return progress;
 }
+
+export function useReducedMotion(): boolean {
+  const [reduced, setReduced] = useState(false);
+  useEffect(
+    () => void AccessibilityInfo.isReduceMotionEnabled().then((on) => on && setReduced(true)),
+    [],
+  );
+  return reduced;
+}

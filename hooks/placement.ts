@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -37,13 +37,8 @@ function useOrderArrival(): (key: string, order: Order, asked?: Unkeyed) => Prom
       if (!justPlaced) showNotice(t('checkout.earlier.title'));
       const params = { orderId: order.id, ...(justPlaced && { justPlaced }) };
       // Back must not lead to the spent checkout.
-      return navigation.dispatch((state) =>
-        CommonActions.reset({
-          ...state,
-          index: 1,
-          routes: [...state.routes.slice(0, 1), { name: 'Order', params }],
-        }),
-      );
+      navigation.navigate('Tabs', undefined, { pop: true });
+      return navigation.navigate('Order', params);
     }
 
     const agreed = await ask({

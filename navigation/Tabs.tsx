@@ -56,6 +56,6 @@ export function Tabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, backgroundColor: colors.charcoal, borderTopColor: tint(colors.gold, 0.18) },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
-  badge: { fontSize: 12, backgroundColor: colors.badge, color: colors.text },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  badge: { fontFamily: 'System', fontSize: 12, backgroundColor: colors.badge, color: colors.text },
 });

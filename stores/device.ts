@@ -1,4 +1,4 @@
-import { endSession } from '@/lib/api/auth';
+import { dropSession } from '@/lib/api/auth';
 import { queryClient } from '@/lib/queryClient';
 import { clearCache } from '@/lib/storage/cache';
 
@@ -18,8 +18,9 @@ export async function restoreDevice(): Promise<void> {
 
 /** Leaves nothing of the account here. A session that merely expired keeps its cart. */
 export async function signOut({ keepCart }: { keepCart?: boolean } = {}): Promise<void> {
+  await dropSession();
   for (const store of keepCart ? personal : [...personal, ...shopping]) store.reset();
   // Even the public queries tell where the customer lives and what they eat.
   queryClient.clear();
-  await Promise.all([clearCache(), endSession()]);
+  await clearCache();
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Address, addressSchema } from '@domain/address';
+import { distanceM } from '@domain/geo';
 
 import { createStored } from './stored';
 
@@ -11,8 +12,14 @@ export const useGuest = createStored(
   { addresses: [], favourites: [] },
 );
 
+/** Further apart than this, the same words name a street in another district. */
+const NAMESAKE_STREET_M = 3000;
+
 const doorKey = ({ city, line, apartment }: Address): string =>
   [city, line, apartment].join('|').toLowerCase().replace(/\s/g, '');
+
+const isSameDoor = (first: Address, second: Address): boolean =>
+  doorKey(first) === doorKey(second) && distanceM(first, second) < NAMESAKE_STREET_M;
 
 function keepAddresses(addresses: Address[], preferredDefault?: Address): void {
   const main = preferredDefault ?? addresses.find(({ isDefault }) => isDefault) ?? addresses[0];
@@ -24,7 +31,7 @@ function keepAddresses(addresses: Address[], preferredDefault?: Address): void {
 /** Replaces the address's earlier version, and any other entry for the same door. */
 export function saveGuestAddress(address: Address): void {
   const { addresses } = useGuest.getState();
-  const twin = addresses.find((old) => old.id !== address.id && doorKey(old) === doorKey(address));
+  const twin = addresses.find((old) => old.id !== address.id && isSameDoor(old, address));
   const merged = {
     ...address,
     entrance: address.entrance || twin?.entrance,

@@ -6,8 +6,6 @@ import { nativeMap } from '@/testing/mapsStandIn';
 
 import { PlatformMap } from './PlatformMap';
 
-jest.mock('react-native-maps', () => jest.requireActual('@/testing/mapsStandIn'));
-
 const HOME = { lat: 55.76, lng: 37.6 };
 const NEARBY = { lat: 55.762, lng: 37.603 };
 const FAR = { lat: 55.8, lng: 37.7 };

@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useReducedMotion } from '@/hooks/motion';
 import type { Point } from '@domain/geo';
-
-import { useReducedMotion } from './useReducedMotion';
 
 const GLIDE_MS = 1000;
 

@@ -1,16 +1,13 @@
 import type { AuthError, Session, SupabaseClient } from '@supabase/supabase-js';
 
 import { Failure, type FailureReason } from '../failure';
-import { AUTH_STORAGE_KEY, supabase } from './client';
+import { supabase } from './client';
 import { withDeadline } from '../deadline';
-import { durableStorage } from '../storage/durable';
 
 export interface Customer {
   id: string;
   email: string;
 }
-
-const REVOKE_WAIT_MS = 1500;
 
 const REASONS: Record<string, FailureReason> = {
   otp_expired: 'wrong_code',
@@ -47,14 +44,7 @@ export const signInWithPassword = (email: string, password: string): Promise<voi
 export const setPassword = (password: string): Promise<void> =>
   callAuth((auth) => auth.updateUser({ password }));
 
-/** Ends this device's session, whether or not the server can be told. */
-export async function endSession(): Promise<void> {
-  const signOut = (): Promise<void> =>
-    callAuth((auth) => auth.signOut({ scope: 'local' })).catch(() => undefined);
-  await Promise.race([signOut(), new Promise((resolve) => setTimeout(resolve, REVOKE_WAIT_MS))]);
-  // The SDK keeps the session when the server does not answer.
-  await durableStorage.removeItem(AUTH_STORAGE_KEY);
-}
+export { dropSession } from './client';
 
 const customerOf = ({ user }: Session): Customer => ({ id: user.id, email: user.email ?? '' });
 

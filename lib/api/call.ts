@@ -6,6 +6,7 @@ import { refusalSchema, Refused } from '@domain/refusal';
 import { Failure } from '../failure';
 import { supabase } from './client';
 import { withDeadline } from '../deadline';
+import { NO_CONTENT } from './transport';
 
 type Caller = 'anyone' | 'customer';
 
@@ -36,6 +37,7 @@ function checked<T>(data: unknown, schema: z.ZodType<T>): T {
 
 export function databaseReply<T>(reply: PostgrestSingleResponse<unknown>, schema: z.ZodType<T>): T {
   if (reply.error) throw rejection(reply.status, { code: reply.error.message });
+  if (reply.status === NO_CONTENT) throw new Failure('garbled');
   return checked(reply.data, schema);
 }
 

@@ -79,7 +79,7 @@ export const orders = {
     arrivingAt: 'Привезём к {{time}}',
     moscowTime: '{{time}}\u00a0мск',
     aboutMinutes: 'Примерно {{minutes}}\u00a0мин',
-    away: '{{distance}} до вас',
+    away: '{{distance}}\u00a0до\u00a0вас',
     late: 'Задерживаемся',
     wasDue: 'Извините, обещали к {{time}}',
     delivered: 'Заказ доставлен',

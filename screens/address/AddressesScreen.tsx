@@ -55,11 +55,13 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>): React
       <TopBar title={t('address.saved')} />
       <Page
         footer={
-          <Button
-            icon="add"
-            label={t('address.add')}
-            onPress={() => navigation.navigate('Address')}
-          />
+          !awaited && (
+            <Button
+              icon="add"
+              label={t('address.add')}
+              onPress={() => navigation.navigate('Address')}
+            />
+          )
         }
       >
         {awaited && <Awaiting query={query} shape="lines" />}

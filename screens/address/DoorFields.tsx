@@ -23,7 +23,7 @@ export function DoorFields({ control }: { control: Control<Door> }): ReactElemen
             name={name}
             label={t(`address.${name}`)}
             keyboardType="numbers-and-punctuation"
-            style={layout.fill}
+            style={name === 'entrance' ? styles.wider : layout.fill}
           />
         ))}
       </View>
@@ -48,4 +48,4 @@ export function DoorFields({ control }: { control: Control<Door> }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, wider: { flex: 1.4 } });

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cutouts } from '@/assets/pictures';
 import { Chip } from '@/components/Chip';
+import { Cutout } from '@/components/Cutout';
 import { layout } from '@/components/layout';
 import { Heading } from '@/components/Text';
 import { BackButton } from '@/components/TopBar';
@@ -21,7 +21,7 @@ export function PickerHeader({ city, canGoBack, onSwitch }: Props): ReactElement
   const narrow = useNarrow();
   return (
     <View style={layout.tightRow}>
-      {canGoBack ? <BackButton /> : <Image source={cutouts.logo} alt="" style={styles.logo} />}
+      {canGoBack ? <BackButton /> : <Cutout source={cutouts.logo} size={38} />}
       {!canGoBack && !narrow && <Heading variant="title">{t('common.appName')}</Heading>}
       <View
         role="radiogroup"
@@ -43,6 +43,5 @@ export function PickerHeader({ city, canGoBack, onSwitch }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  logo: { width: 38, height: 38 },
   cities: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -163,6 +163,11 @@ function changesFor(draft: Draft, event: DraftEvent): Partial<Draft> {
 
 export function nextDraft(draft: Draft, event: DraftEvent): Draft {
   if (event.type === 'located' && event.askedAtMove !== draft.moves) return draft;
-  const dragging = draft.dragging && event.type !== 'picked';
-  return { ...draft, dragging, ...changesFor(draft, event), moves: draft.moves + 1 };
+  // A pick may keep the pin where it was, so a coasting map is called back to it.
+  const halted = draft.dragging &&
+    event.type === 'picked' && {
+      dragging: false,
+      ...(draft.pin && { camera: closeUp(draft.pin.point) }),
+    };
+  return { ...draft, ...halted, ...changesFor(draft, event), moves: draft.moves + 1 };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FormField } from '@/components/FormField';
 import { layout } from '@/components/layout';
+import { useNarrow } from '@/hooks/layout';
 import { t } from '@/lib/i18n';
 import { radii } from '@/lib/theme';
 import { PAYMENT_METHODS } from '@domain/order';
@@ -15,6 +16,7 @@ const ICONS = { cash: 'cash-outline', card_on_delivery: 'card-outline' } as cons
 
 export function Payment({ control }: { control: Control<Choices> }): ReactElement {
   const { field: chosen } = useController({ control, name: 'paymentMethod' });
+  const narrow = useNarrow();
   return (
     <>
       <View role="radiogroup" aria-label={t('checkout.payment')} style={layout.wrap}>
@@ -25,7 +27,7 @@ export function Payment({ control }: { control: Control<Choices> }): ReactElemen
             label={t(`checkout.method.${method}`)}
             selected={method === chosen.value}
             onPress={() => chosen.onChange(method)}
-            style={styles.tile}
+            style={[styles.tile, !narrow && styles.half]}
           />
         ))}
       </View>
@@ -43,5 +45,6 @@ export function Payment({ control }: { control: Control<Choices> }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '40%', minHeight: 50, borderRadius: radii.field },
+  half: { flexBasis: 0 },
+  tile: { flexGrow: 1, paddingHorizontal: 8, minHeight: 50, borderRadius: radii.field },
 });

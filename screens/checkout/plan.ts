@@ -44,10 +44,10 @@ const JUDGED_HERE: Refusal['code'][] = ['lines_changed', 'below_minimum'];
 
 export const isPromoRefusal = ({ code }: Refusal): boolean => code.includes('promo');
 
-/** What the server is asked to quote. Points and payment are left out, so changing them needs no call. */
+/** What the server is asked to quote. Points, payment and the door change without a call. */
 export const draftOf = ({ venue, lines, address, promo }: Basket): OrderDraft => ({
   venueId: venue.id,
-  address: deliveryAddressSchema.parse(address),
+  address: { line: address.line, lat: address.lat, lng: address.lng, exact: address.exact },
   lines: askedLineSchema.array().parse(lines),
   promoCode: promo?.code,
   pointsUsed: 0,
@@ -82,6 +82,7 @@ export function planCheckout(basket: Basket, quote: Quote | undefined, choices: 
   const change = changeSchema.safeParse(choices.paymentMethod === 'cash' ? choices.changeFrom : '');
   const order = {
     ...draftOf(basket),
+    address: deliveryAddressSchema.parse(basket.address),
     pointsUsed: totals.pointsUsed,
     paymentMethod: choices.paymentMethod,
     changeFrom: change.data ? Number(change.data) : null,

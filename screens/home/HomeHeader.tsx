@@ -68,7 +68,7 @@ export function HomeHeader({ address }: { address: Address }): ReactElement {
         <Caption>{t(`home.deliverTo.${address.label}`)}</Caption>
         <View style={layout.tightRow}>
           <Text variant={useNarrow() ? 'card' : 'section'} numberOfLines={2} style={layout.shrink}>
-            {line}
+            {line.replace(/, (?=\d)/, ',\u00a0')}
           </Text>
           <Icon name="chevron-down" size={16} color={colors.gold} />
         </View>

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cutouts } from '@/assets/pictures';
+import { Cutout } from '@/components/Cutout';
 import { layout } from '@/components/layout';
 import { Shelf, SHELF_GAP } from '@/components/Shelf';
 import { Text } from '@/components/Text';
@@ -76,7 +76,7 @@ export const Offers = memo(function Offers(): ReactElement {
             </Text>
             <Text variant="caption">{text}</Text>
           </View>
-          <Image source={cutouts[picture]} alt="" style={styles.picture} />
+          <Cutout source={cutouts[picture]} size={64} />
         </Touch>
       ))}
     </Shelf>
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     borderWidth: 1.5,
   },
-  picture: { width: 64, height: 64 },
 });

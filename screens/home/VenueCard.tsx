@@ -35,7 +35,9 @@ export const VenueCard = memo(function VenueCard({ venue, address, now }: Props)
 
   return (
     <Touch
-      label={[nameOf(venue), openingText(opening, true), cuisines, etaOf(venue), terms].join(', ')}
+      label={[nameOf(venue), openingText(opening, true), cuisines, etaOf(venue), terms]
+        .filter(Boolean)
+        .join(', ')}
       testID="venue"
       onPress={openMenu}
       style={[layout.smoked, styles.card]}

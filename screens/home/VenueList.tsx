@@ -9,6 +9,7 @@ import { Placeholder } from '@/components/Placeholder';
 import { Heading } from '@/components/Text';
 import { useNow } from '@/hooks/clock';
 import { useFavouriteIds } from '@/hooks/favourites';
+import { useOnline } from '@/hooks/online';
 import { loadMore } from '@/hooks/paging';
 import { useVenues } from '@/hooks/venues';
 import { t } from '@/lib/i18n';
@@ -30,13 +31,14 @@ export const VenueList = memo(function VenueList({ address }: { address: Address
 
   const [choice, setChoice] = useState<Choice>({});
   const favouriteIds = useFavouriteIds();
-  const inRange = useVenues(address).data;
+  const { data: inRange, isLoading } = useVenues(address);
+  const online = useOnline();
   const query = useVenues(
     address,
     choice.favourites ? { onlyIds: favouriteIds } : { cuisine: choice.cuisine },
   );
 
-  const header = inRange?.total !== 0 && (
+  const header = (inRange ? inRange.total > 0 : isLoading && online) && (
     <>
       <Offers />
       <UsualDishes address={address} />

@@ -21,15 +21,16 @@ interface Props extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
 
 /** Floats over the cover, and gains the venue's name and the chips once they have scrolled away. */
 export function PinnedBar({ venue, position, onLayout, children }: Props): ReactElement {
+  const pastCover = useStore(position, (state) => state.pastCover);
   const pinned = useStore(position, (state) => state.pinned);
   const { favourite, toggle } = useFavourite(venue.id);
   const paddingHorizontal = useGutter();
 
   return (
-    <View style={[styles.bar, pinned && styles.pinned]}>
+    <View style={[styles.bar, pastCover && styles.solid]}>
       <View onLayout={onLayout} style={[styles.passThrough, { paddingTop: useTopGap() }]}>
         <TopBar
-          title={pinned ? nameOf(venue) : undefined}
+          title={pastCover ? nameOf(venue) : undefined}
           action={
             <IconButton
               icon={favourite ? 'heart' : 'heart-outline'}
@@ -48,5 +49,5 @@ export function PinnedBar({ venue, position, onLayout, children }: Props): React
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
-  pinned: { backgroundColor: colors.pine, pointerEvents: 'auto' },
+  solid: { backgroundColor: colors.pine, pointerEvents: 'auto' },
 });

@@ -7,21 +7,19 @@ import { Callout } from '@/components/Callout';
 import { layout } from '@/components/layout';
 import { OpeningTag } from '@/components/OpeningTag';
 import { VenueCover } from '@/components/Picture';
-import { useTopGap } from '@/components/Screen';
 import { Caption, Heading } from '@/components/Text';
 import { useNow } from '@/hooks/clock';
 import { useGutter } from '@/hooks/layout';
 import { dotted, formatDistance } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { placeName } from '@/lib/placeName';
-import { colors } from '@/lib/theme';
 import { etaOf, minimumOf, nameOf } from '@/lib/wording';
 import { useChosenAddress } from '@/stores/address';
 import type { Venue } from '@domain/catalogue';
 import { delivers, distanceM } from '@domain/geo';
 import { openingAt } from '@domain/hours';
 
-import { CHIPS_HEIGHT, type MenuPosition } from './useMenuScroll';
+import { CHIPS_HEIGHT, type MenuPosition, useCoverHeight } from './useMenuScroll';
 
 interface Props extends PropsWithChildren {
   venue: Venue;
@@ -35,11 +33,10 @@ export function VenueHeader({ venue, position, children }: Props): ReactElement 
 
   return (
     <View style={layout.stack}>
-      <View
-        style={[styles.banner, { marginHorizontal: -useGutter(), paddingTop: useTopGap() / 2 }]}
-      >
-        <VenueCover venue={venue} style={styles.cover} />
-      </View>
+      <VenueCover
+        venue={venue}
+        style={{ marginHorizontal: -useGutter(), height: useCoverHeight() }}
+      />
       <View style={layout.tightStack}>
         <View style={styles.title}>
           <Heading variant="hero" style={layout.shrink}>
@@ -69,8 +66,6 @@ export function VenueHeader({ venue, position, children }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  banner: { backgroundColor: colors.pictureEdge },
-  cover: { aspectRatio: 2.2 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

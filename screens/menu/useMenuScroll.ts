@@ -1,7 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  useWindowDimensions,
+} from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+
+import { COLUMN_WIDTH } from '@/lib/theme';
 
 import { isDish, type MenuRow } from './rows';
 
@@ -11,7 +18,16 @@ export const CHIPS_HEIGHT = 54;
 const SLACK = 16;
 
 /** Kept outside React's state, so that scrolling redraws the chips and never the list. */
-export type MenuPosition = StoreApi<{ pinned: boolean; categoryId?: string }>;
+export type MenuPosition = StoreApi<{
+  /** The cover has scrolled away under the bar. */
+  pastCover: boolean;
+  /** So have the chips, which the bar now holds. */
+  pinned: boolean;
+  categoryId?: string;
+}>;
+
+export const useCoverHeight = (): number =>
+  Math.min(useWindowDimensions().width, COLUMN_WIDTH) / 2.1;
 
 interface MenuScroll {
   list: RefObject<FlashListRef<MenuRow> | null>;
@@ -26,7 +42,10 @@ const categoryIdOf = (row: MenuRow | undefined): string | undefined =>
 
 export function useMenuScroll(rows: MenuRow[]): MenuScroll {
   const list = useRef<FlashListRef<MenuRow>>(null);
-  const [position] = useState<MenuPosition>(() => createStore(() => ({ pinned: false })));
+  const [position] = useState<MenuPosition>(() =>
+    createStore(() => ({ pastCover: false, pinned: false })),
+  );
+  const coverHeight = useCoverHeight();
   const barHeight = useRef(66);
   // The last categories cannot reach the top, so a jump holds its chip until the list moves on.
   const jump = useRef<{ landedAt: number | null } | null>(null);
@@ -56,6 +75,7 @@ export function useMenuScroll(rows: MenuRow[]): MenuScroll {
       if (Math.abs(contentOffset.y - (jump.current?.landedAt ?? contentOffset.y)) > SLACK)
         jump.current = null;
       position.setState({
+        pastCover: contentOffset.y + barHeight.current > coverHeight,
         pinned: edge >= -1 && contentOffset.y > 0,
         ...(!jump.current && { categoryId: categoryIdOf(topRow(list.current, edge)) }),
       });

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { cutouts } from '@/assets/pictures';
+import { Cutout } from '@/components/Cutout';
 import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
@@ -52,7 +52,7 @@ export function Celebration({ order, onDone }: { order: Order; onDone: () => voi
             />
           ))}
           <Animated.View style={{ transform: [{ scale: between(0.5, 1) }] }}>
-            <Image source={cutouts.celebration} alt="" style={styles.picture} />
+            <Cutout source={cutouts.celebration} size={168} />
           </Animated.View>
         </View>
         <Heading variant="hero" centred>
@@ -69,6 +69,5 @@ export function Celebration({ order, onDone }: { order: Order; onDone: () => voi
 const styles = StyleSheet.create({
   stage: { flex: 1, gap: 8, padding: 24, paddingBottom: 80 },
   burst: { height: 310 },
-  picture: { width: 168, height: 168 },
   confetto: { position: 'absolute', width: 7, height: 15, borderRadius: 4 },
 });

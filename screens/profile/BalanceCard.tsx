@@ -1,12 +1,13 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cutouts } from '@/assets/pictures';
 import { AwaitingRest } from '@/components/Awaiting';
+import { Cutout } from '@/components/Cutout';
 import { Gold } from '@/components/Gold';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { useOnline } from '@/hooks/online';
 import { useProfile } from '@/hooks/profile';
 import { formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -14,9 +15,10 @@ import { colors } from '@/lib/theme';
 import { POINTS_EARN_PERCENT } from '@domain/totals';
 
 export function BalanceCard(): ReactElement {
-  const { data: profile, error, isPaused, refetch } = useProfile();
+  const { data: profile, error, refetch } = useProfile();
+  const online = useOnline();
   const count = profile?.pointsBalance;
-  if (!profile && (error || isPaused)) return <AwaitingRest error={error} onRetry={refetch} />;
+  if (!profile && (error || !online)) return <AwaitingRest error={error} onRetry={refetch} />;
 
   return (
     <Gold accessible style={[layout.row, styles.card]}>
@@ -32,7 +34,7 @@ export function BalanceCard(): ReactElement {
         </Text>
       </View>
       <View style={[layout.centre, styles.seal]}>
-        <Image source={cutouts.logo} alt="" style={styles.logo} />
+        <Cutout source={cutouts.logo} size={42} />
       </View>
     </Gold>
   );
@@ -42,5 +44,4 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 18, paddingVertical: 16 },
   amount: { lineHeight: 46 },
   seal: { width: 60, height: 60, borderRadius: 30, backgroundColor: colors.pine },
-  logo: { width: 42, height: 42 },
 });

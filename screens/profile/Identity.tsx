@@ -25,7 +25,9 @@ export function Identity({ email }: { email: string }): ReactElement {
         <Heading variant="title" numberOfLines={2}>
           {name ?? t('profile.hello')}
         </Heading>
-        <Caption>{email}</Caption>
+        <Caption numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Caption>
       </View>
       <IconButton
         icon="pencil"

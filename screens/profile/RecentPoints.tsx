@@ -13,9 +13,10 @@ import { PointsRow } from './PointsRow';
 
 const SHOWN = 3;
 
-export function RecentPoints(): ReactElement {
+export function RecentPoints(): ReactElement | null {
   const navigation = useNavigation();
   const entries = usePointsHistory().data?.slice(0, SHOWN);
+  if (!entries) return null;
 
   return (
     <>
@@ -27,12 +28,11 @@ export function RecentPoints(): ReactElement {
           onPress={() => navigation.navigate('Points')}
         />
       </View>
-      {entries?.length === 0 && (
+      {entries.length === 0 ? (
         <Card>
           <Caption>{t('points.noneHint')}</Caption>
         </Card>
-      )}
-      {entries && entries.length > 0 && (
+      ) : (
         <RowCard>
           {entries.map((entry) => (
             <PointsRow key={entry.id} entry={entry} />

@@ -1,9 +1,10 @@
 import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import type { Details, LatLng, default as MapView, MapViewProps, Region } from 'react-native-maps';
 
+import { useReducedMotion } from '@/hooks/motion';
+
 import { CAMERA_MS } from '../camera';
 import type { Camera, CityMapProps } from '../contract';
-import { useReducedMotion } from '../useReducedMotion';
 import { regionOf, sameCentre, toPoint } from './coordinates';
 
 /**
