@@ -10,7 +10,11 @@ const phone = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|shopify|gorhom|postgres))',
   ],
-  moduleNameMapper,
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // The entry that Metro resolves. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   testMatch: [
     '<rootDir>/App.test.tsx',

@@ -14,7 +14,7 @@ const POLL_MS = 10_000;
 const sightingSchema = trackingSchema.extend({ seenAt: z.number() });
 
 /** An order's progress, and when we last heard of it. */
-export type Sighting = z.infer<typeof sightingSchema>;
+type Sighting = z.infer<typeof sightingSchema>;
 
 /** Polls while the order is unfinished and on screen, and at once on coming back. */
 export function useTracking(

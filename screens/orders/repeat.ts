@@ -15,10 +15,7 @@ import type { Order } from '@domain/order';
 import { Refused } from '@domain/refusal';
 
 /** An old order's lines as today's menu has them, and in words what is different. */
-export function repeatedLines(
-  ordered: Line[],
-  { items }: Menu,
-): { lines: Line[]; changes: string[] } {
+function repeatedLines(ordered: Line[], { items }: Menu): { lines: Line[]; changes: string[] } {
   const reviewed = reviewLines(ordered, items);
   return {
     lines: orderable(reviewed).flatMap(({ itemId, optionIds, qty }) =>

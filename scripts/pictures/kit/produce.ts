@@ -119,7 +119,6 @@ export const chunk = (color: string, size = 1): Art =>
     size,
   );
 export const beef: Art = chunk('#86432A');
-export const chicken: Art = chunk('#EBB66C');
 export const potato: Art = cube('#F8DC8A', 16);
 export const crouton: Art = cube('#E3A445');
 
