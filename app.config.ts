@@ -122,6 +122,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/app/splash.png', imageWidth: 160, backgroundColor: FOREST },
     ],
+    // A build from Xcode 27 crashes at launch without the UIScene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     [
       'expo-location',

@@ -21,6 +21,8 @@ interface Props {
   amount?: number;
   disabled?: boolean;
   busy?: boolean;
+  /** False keeps a press alive when a parent's gesture requests the touch. */
+  cancelable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function Button({
   amount,
   disabled,
   busy,
+  cancelable,
   style,
 }: Props): ReactElement {
   const Surface = kind === 'main' && !disabled ? Gold : View;
@@ -44,6 +47,7 @@ export function Button({
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
+      cancelable={cancelable}
       style={[styles.outline, style]}
     >
       <Surface style={[styles.surface, styles[kind]]}>

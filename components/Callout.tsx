@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/announcement';
 import { colors } from '@/lib/theme';
 
 import { Button } from './Button';
@@ -24,6 +25,7 @@ interface Props {
 
 /** Something the customer should know, in its place on the screen. */
 export function Callout({ tone, title, text, action }: Props): ReactElement {
+  useAnnouncement(title ? `${title}. ${text}` : text);
   return (
     <Card role="alert" accent={colors[tone]} style={styles.callout}>
       <Icon name={ICONS[tone]} size={20} color={colors[tone]} />

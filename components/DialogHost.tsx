@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/lib/theme';
 import { useDialog } from '@/stores/dialog';
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import { layout } from './layout';
+import { ModalLayer } from './ModalLayer';
 import { Heading, Text } from './Text';
 
 const INTENTS = {
@@ -23,15 +24,8 @@ export function DialogHost(): ReactElement | null {
   const { intent, title, message, details, yes, no, answer } = dialog;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
-      <View style={[layout.centre, styles.scrim]}>
+    <ModalLayer label={title} onClose={() => answer(false)}>
+      <View style={[layout.centre, styles.container]}>
         <View style={[styles.dialog, { borderColor: INTENTS[intent].color }]}>
           <ScrollView contentContainerStyle={styles.content}>
             <View style={layout.centre}>
@@ -62,12 +56,12 @@ export function DialogHost(): ReactElement | null {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, padding: 20, backgroundColor: colors.scrim },
+  container: { flex: 1, padding: 20 },
   dialog: {
     width: '100%',
     maxWidth: 380,

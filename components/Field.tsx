@@ -10,6 +10,7 @@ import {
 
 import { colors, radii } from '@/lib/theme';
 
+import { AlertCaption } from './AlertCaption';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
@@ -78,9 +79,9 @@ export function Field({
         {trailing}
       </View>
       {error ? (
-        <Caption role="alert" color={colors.danger} style={styles.error}>
+        <AlertCaption color={colors.danger} style={styles.error}>
           {error}
-        </Caption>
+        </AlertCaption>
       ) : null}
     </View>
   );

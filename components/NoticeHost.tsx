@@ -24,6 +24,7 @@ function notice({
       {action && (
         <Button
           kind="link"
+          cancelable={false}
           label={action.label}
           onPress={() => {
             hide();

@@ -28,7 +28,8 @@ const Picture = memo(function Picture({
       accessibilityLabel=""
       source={photo ? { uri: photo } : illustration}
       contentFit={photo ? 'cover' : illustrationFit}
-      recyclingKey={photo}
+      recyclingKey={photo ?? String(illustration)}
+      cachePolicy="memory-disk"
       onError={photo ? () => setFailedUrl(photo) : undefined}
       style={[styles.ground, style]}
     />

@@ -1,10 +1,6 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +9,8 @@ import { t } from '@/lib/i18n';
 import { colors, COLUMN_WIDTH, radii } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { NoticeHost } from './NoticeHost';
 
 const SPRING = { damping: 38, stiffness: 420, mass: 0.9, overshootClamping: true };
 
@@ -23,47 +21,16 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
 }
 
-/**
- * A modal brings Android's back button and the browser's Escape and focus trap. iOS needs neither,
- * and could not show a dialog above one.
- */
-function Layer({ label, onClose, children }: Omit<Props, 'footer'>): ReactElement {
-  const scrim = (
-    <View
-      // Takes the browser's first focus, which would otherwise scroll to an option.
-      tabIndex={-1}
-      accessibilityViewIsModal
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.scrim]}
-    >
-      {children}
-    </View>
-  );
-  if (Platform.OS === 'ios') return scrim;
+/** The library's backdrop at opacity 0 would receive no touches on a phone. */
+function DismissArea(): ReactElement {
+  const { close } = useBottomSheet();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      {scrim}
-    </Modal>
-  );
-}
-
-function TapOutside(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      opacity={0}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
+    <Pressable
       accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      accessibilityHint={null}
+      tabIndex={-1}
+      testID="sheet-backdrop"
+      onPress={() => close()}
+      style={StyleSheet.absoluteFill}
     />
   );
 }
@@ -80,7 +47,7 @@ export function Sheet({ label, footer, onClose, children }: Props): ReactElement
   const [footerHeight, setFooterHeight] = useState(69 + paddingBottom);
 
   return (
-    <Layer label={label} onClose={onClose}>
+    <ModalLayer label={label} onClose={onClose}>
       <GestureHandlerRootView style={styles.column}>
         <BottomSheet
           enablePanDownToClose
@@ -90,7 +57,7 @@ export function Sheet({ label, footer, onClose, children }: Props): ReactElement
           topInset={top + 24}
           animationConfigs={SPRING}
           handleComponent={null}
-          backdropComponent={TapOutside}
+          backdropComponent={DismissArea}
           backgroundComponent={Surface}
           onClose={onClose}
         >
@@ -115,12 +82,13 @@ export function Sheet({ label, footer, onClose, children }: Props): ReactElement
           {footer}
         </View>
       </GestureHandlerRootView>
-    </Layer>
+      {/* On Android the modal is a separate window, which covers the app's own host. */}
+      <NoticeHost />
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { zIndex: 2, backgroundColor: colors.scrim },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   surface: {
     borderTopLeftRadius: radii.sheet,

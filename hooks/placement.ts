@@ -57,6 +57,7 @@ function useOrderArrival(): (key: string, order: Order, asked?: Unkeyed) => Prom
 }
 
 export function usePlaceOrder(): UseMutationResult<void, Error, Unkeyed> {
+  const navigation = useNavigation();
   const arrive = useOrderArrival();
   return useMutation({
     async mutationFn(asked) {
@@ -64,6 +65,8 @@ export function usePlaceOrder(): UseMutationResult<void, Error, Unkeyed> {
       void arrive(idempotencyKey, await placeOrder({ ...asked, idempotencyKey }), asked);
     },
     async onError(error, { venueId }) {
+      // Checkout displays the error only while it is on screen.
+      if (!navigation.isFocused()) showNotice(t('checkout.notPlaced'));
       if (!(error instanceof Refused)) return;
       // No line is marked when only the sum moved, so that is said aloud.
       if (['total_changed', 'too_many_points'].includes(error.refusal.code))

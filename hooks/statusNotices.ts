@@ -24,7 +24,7 @@ export function useStatusNotices(): void {
     refreshOrders();
     void refreshTracking(orderId);
     showNotice(dotted(t('orders.number', { number: orderNumber }), t(`orders.status.${status}`)), {
-      label: t('common.open'),
+      label: t('orders.view'),
       onPress: () => navigation.navigate('Order', { orderId }),
     });
   });

@@ -68,7 +68,8 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // iOS's full-screen back swipe would compete with the map, the slider and the sheet.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation }) => (
           <Recovery onLeave={() => navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] })}>
             {children}

@@ -1,6 +1,7 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export interface Question {
+interface Question {
   intent: 'ask' | 'confirm' | 'warn';
   title: string;
   message?: string;
@@ -19,6 +20,7 @@ export const useDialog = create<{ open: OpenDialog | null }>(() => ({ open: null
 /** Shows a dialog and tells whether the customer agreed. A newer question dismisses an older one. */
 export function ask(question: Question): Promise<boolean> {
   useDialog.getState().open?.answer(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {
       useDialog.setState({ open: null });

@@ -13,9 +13,6 @@ export const feedback = {
     send: 'Send',
     thanks: 'Thank you for your feedback',
     received: 'Your message has reached the Kalach team.',
-    discardTitle: 'Discard your message?',
-    discard: 'Discard',
-    keepWriting: 'Keep writing',
   },
   ru: {
     title: 'Обратная связь',
@@ -31,8 +28,5 @@ export const feedback = {
     send: 'Отправить',
     thanks: 'Спасибо за отзыв',
     received: 'Ваше сообщение уже у команды Калача.',
-    discardTitle: 'Стереть сообщение?',
-    discard: 'Стереть',
-    keepWriting: 'Продолжить писать',
   },
 } as const;

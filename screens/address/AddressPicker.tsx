@@ -7,6 +7,7 @@ import { layout } from '@/components/layout';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useHardwareBack } from '@/hooks/backNavigation';
 import { useSettled } from '@/hooks/clock';
 import { useGutter } from '@/hooks/layout';
 import { useTypedSuggestions } from '@/hooks/places';
@@ -39,6 +40,7 @@ export function AddressPicker({ edited, onDone }: Props): ReactElement {
   const { form, ready, saving, submit } = useAddressForm(picker, edited, onDone);
   const paddingHorizontal = useGutter();
   const searchField = useRef<TextInput>(null);
+  useHardwareBack(draft.searching, () => dispatch({ type: 'typed', query: '' }));
 
   const query = draft.searching ? draft.query.trim() : '';
   const settledQuery = useSettled(query);

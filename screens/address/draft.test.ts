@@ -66,7 +66,7 @@ test.each([
 );
 
 test('a position fix counts only if the customer has done nothing since it was asked for', () => {
-  const fix = { type: 'located', point: metresNorth(4000), askedAtMove: 0 };
+  const fix = { type: 'located', point: metresNorth(4000), exact: true, askedAtMove: 0 };
   expect(after(fix).pin.point).toEqual(fix.point);
   expect(after(picked(metresNorth(500)), fix).pin.point).toEqual(metresNorth(500));
   expect(after(typed('арб'), fix)).toMatchObject({ query: 'арб', pin: null });

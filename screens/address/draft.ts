@@ -41,7 +41,7 @@ export type DraftEvent =
   | { type: 'dragStarted' }
   | { type: 'dragEnded'; point: Point }
   | { type: 'switchedCity'; city: City }
-  | { type: 'located'; point: Point; askedAtMove: number };
+  | { type: 'located'; point: Point; exact: boolean; askedAtMove: number };
 
 const closeUp = (centre: Point): Camera => ({ centre, zoom: 'street' });
 
@@ -155,7 +155,7 @@ function changesFor(draft: Draft, event: DraftEvent): Partial<Draft> {
       };
     case 'located':
       return {
-        ...movePin(draft, { point: event.point, origin: 'device', exact: true }),
+        ...movePin(draft, { point: event.point, origin: 'device', exact: event.exact }),
         camera: closeUp(event.point),
       };
   }

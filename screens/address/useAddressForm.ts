@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
 import { saveAddress, savedAddresses } from '@/hooks/addresses';
+import { useDiscardConfirmation } from '@/hooks/backNavigation';
 import { chooseAddress } from '@/stores/address';
 import { type Address, ADDRESS_LABELS, addressDetailsSchema, addressSchema } from '@domain/address';
 
@@ -55,10 +56,17 @@ export function useAddressForm(
     onSuccess: (address) => !edited && chooseAddress(address),
   });
 
+  useDiscardConfirmation(form.formState.isDirty && !saving.isSuccess);
+  // `onDone` runs after the render that disables the confirmation.
+  const handleSaved = useEffectEvent(() => onDone?.());
+  useEffect(() => {
+    if (saving.isSuccess) handleSaved();
+  }, [saving.isSuccess]);
+
   return {
     form,
     ready: Boolean(pinCity && words.street.trim() && words.house.trim()) && !searching && !dragging,
     saving,
-    submit: form.handleSubmit((door) => saving.mutate(door, { onSuccess: () => onDone?.() })),
+    submit: form.handleSubmit((door) => saving.mutate(door)),
   };
 }

@@ -2,7 +2,7 @@ import { type Dispatch, useEffect, useEffectEvent, useReducer, useState } from '
 
 import { usePinSuggestions, useZones } from '@/hooks/places';
 import { t } from '@/lib/i18n';
-import { currentPosition } from '@/lib/location';
+import { getDevicePosition } from '@/lib/location';
 import { showNotice } from '@/lib/notice';
 import { useChosenAddress } from '@/stores/address';
 import type { Address } from '@domain/address';
@@ -44,11 +44,13 @@ export function usePicker(edited: Address | undefined): Picker {
     [];
   const underPin = pin?.exact ? nearby.find(({ exact }) => exact) : undefined;
 
-  const openWhereThePhoneIs = useEffectEvent(async () => {
-    const point = chosen ? null : await currentPosition();
-    if (point && nearServedCity(point)) dispatch({ type: 'located', point, askedAtMove: 0 });
+  const locateOnFirstLaunch = useEffectEvent(async () => {
+    const position = chosen ? null : await getDevicePosition();
+    if (position && nearServedCity(position.point)) {
+      dispatch({ type: 'located', ...position, askedAtMove: 0 });
+    }
   });
-  useEffect(() => void openWhereThePhoneIs(), []);
+  useEffect(() => void locateOnFirstLaunch(), []);
 
   return {
     draft,
@@ -59,8 +61,8 @@ export function usePicker(edited: Address | undefined): Picker {
     hasMap,
     loseMap: () => setHasMap(false),
     async locate() {
-      const point = await currentPosition();
-      if (point) dispatch({ type: 'located', point, askedAtMove: draft.moves });
+      const position = await getDevicePosition();
+      if (position) dispatch({ type: 'located', ...position, askedAtMove: draft.moves });
       else showNotice(t('address.notLocated'));
     },
   };

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
+import { useHardwareBack } from '@/hooks/backNavigation';
 import { t } from '@/lib/i18n';
 
 import { CodeStep } from './CodeStep';
@@ -11,10 +12,12 @@ import { EmailStep } from './EmailStep';
 export function SignInScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const [codeSent, setCodeSent] = useState(false);
+  const showEmailStep = (): void => setCodeSent(false);
+  useHardwareBack(codeSent, showEmailStep);
 
   return (
     <Screen>
-      <TopBar title={t('auth.title')} onBack={codeSent ? () => setCodeSent(false) : undefined} />
+      <TopBar title={t('auth.title')} onBack={codeSent ? showEmailStep : undefined} />
       {codeSent ? (
         <CodeStep email={email} />
       ) : (

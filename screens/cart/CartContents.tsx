@@ -1,8 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AlertCaption } from '@/components/AlertCaption';
 import { BillRow } from '@/components/Bill';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
@@ -13,12 +14,11 @@ import { layout } from '@/components/layout';
 import { LinkRow } from '@/components/LinkRow';
 import { Page } from '@/components/Page';
 import { Shelf } from '@/components/Shelf';
-import { Caption, Heading } from '@/components/Text';
+import { Heading } from '@/components/Text';
 import { useNow } from '@/hooks/clock';
 import { refreshMenu, useMenu } from '@/hooks/menu';
 import { explainRefusal } from '@/lib/explain';
 import { t } from '@/lib/i18n';
-import { colors } from '@/lib/theme';
 import { unreviewed } from '@/lib/unreviewed';
 import { etaOf, nameOf } from '@/lib/wording';
 import { useChosenAddress } from '@/stores/address';
@@ -69,11 +69,7 @@ export function CartContents({
           action={{ label: t('address.change'), onPress: () => navigation.navigate('Address') }}
         />
       ) : (
-        obstacle && (
-          <Caption role="alert" centred color={colors.warning}>
-            {obstacle}
-          </Caption>
-        )
+        obstacle && <AlertCaption centred>{obstacle}</AlertCaption>
       )}
       <Button
         label={t('cart.checkout')}
@@ -86,36 +82,39 @@ export function CartContents({
 
   return (
     <>
-      <Page footer={footer} style={styles.page}>
-        <LinkRow
-          icon="storefront-outline"
-          title={nameOf(venue)}
-          value={etaOf(venue)}
-          onPress={() => navigation.navigate('Menu', { venueId: venue.id }, { pop: true })}
-        />
-        <GestureHandlerRootView style={[layout.stack, styles.lines]}>
-          {lines.map((line) => (
-            <CartLine key={lineKey(line)} line={line} />
-          ))}
-        </GestureHandlerRootView>
-        <DeliveryGoal subtotal={subtotal} minOrder={venue.minOrder} />
-        {closers.items.length > 0 && (
-          <>
-            <Heading>{t(closers.enough ? 'cart.getsYouThere' : 'cart.getsYouCloser')}</Heading>
-            <Shelf>
-              {closers.items.map((item) => (
-                <DishTile
-                  key={item.id}
-                  item={item}
-                  icon="add"
-                  label={t('cart.addOne', { name: nameOf(item) })}
-                  onPress={() => actions.add(item)}
-                />
-              ))}
-            </Shelf>
-          </>
-        )}
-      </Page>
+      {/* Outside the ScrollView, so that Android's scrolling cannot cancel a swipe. */}
+      <GestureHandlerRootView style={layout.fill}>
+        <Page footer={footer} style={styles.page}>
+          <LinkRow
+            icon="storefront-outline"
+            title={nameOf(venue)}
+            value={etaOf(venue)}
+            onPress={() => navigation.navigate('Menu', { venueId: venue.id }, { pop: true })}
+          />
+          <View style={[layout.stack, styles.lines]}>
+            {lines.map((line) => (
+              <CartLine key={lineKey(line)} line={line} />
+            ))}
+          </View>
+          <DeliveryGoal subtotal={subtotal} minOrder={venue.minOrder} />
+          {closers.items.length > 0 && (
+            <>
+              <Heading>{t(closers.enough ? 'cart.getsYouThere' : 'cart.getsYouCloser')}</Heading>
+              <Shelf>
+                {closers.items.map((item) => (
+                  <DishTile
+                    key={item.id}
+                    item={item}
+                    icon="add"
+                    label={t('cart.addOne', { name: nameOf(item) })}
+                    onPress={() => actions.add(item)}
+                  />
+                ))}
+              </Shelf>
+            </>
+          )}
+        </Page>
+      </GestureHandlerRootView>
       {sheet}
     </>
   );

@@ -39,7 +39,7 @@ export function CheckoutForm({ venue, lines, address }: Omit<Basket, 'promo'>): 
   const initial: Choices = {
     phone,
     promoText: '',
-    pointsWanted: 0,
+    requestedPoints: 0,
     paymentMethod: 'cash',
     changeFrom: '',
   };

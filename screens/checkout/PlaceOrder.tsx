@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { AlertCaption } from '@/components/AlertCaption';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { Caption } from '@/components/Text';
 import { useOnline } from '@/hooks/online';
 import { usePlaceOrder } from '@/hooks/placement';
 import { explain } from '@/lib/explain';
@@ -65,9 +65,9 @@ export function PlaceOrder({ venue, plan, quote }: Props): ReactElement {
         />
       )}
       {obstacle && (
-        <Caption role="alert" centred color={waiting ? colors.muted : colors.warning}>
+        <AlertCaption centred color={waiting ? colors.muted : colors.warning}>
           {obstacle}
-        </Caption>
+        </AlertCaption>
       )}
       <Button
         key="place"

@@ -18,7 +18,7 @@ export const choicesSchema = z.object({
   phone: phoneSchema,
   /** A code that has been typed and not yet applied. */
   promoText: promoInputSchema,
-  pointsWanted: z.number(),
+  requestedPoints: z.number(),
   paymentMethod: z.enum(PAYMENT_METHODS),
   changeFrom: changeSchema,
 });

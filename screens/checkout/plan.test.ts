@@ -15,7 +15,7 @@ const quote = { venue, lines: [], blockers: [], promo: null, pointsBalance: 500 
 const choices = {
   phone: '',
   promoText: '',
-  pointsWanted: 0,
+  requestedPoints: 0,
   paymentMethod: 'cash',
   changeFrom: '',
 };
@@ -25,7 +25,7 @@ test('the order carries the whole address, and the total on show', () => {
   const { order, totals } = planCheckout(
     { ...basket, promo },
     { ...quote, promo },
-    { ...choices, pointsWanted: 70 },
+    { ...choices, requestedPoints: 70 },
   );
   expect(totals).toMatchObject({ promoDiscount: 245, pointsUsed: 45, total: 609 });
   expect(order).toMatchObject({

@@ -76,7 +76,7 @@ export function planCheckout(basket: Basket, quote: Quote | undefined, choices: 
     quote?.pointsBalance ?? 0,
     totalsOf(orderable(lines), percent).pointsCap,
   );
-  const totals = totalsOf(orderable(lines), percent, Math.min(choices.pointsWanted, maxPoints));
+  const totals = totalsOf(orderable(lines), percent, Math.min(choices.requestedPoints, maxPoints));
 
   const phone = phoneSchema.safeParse(choices.phone);
   const change = changeSchema.safeParse(choices.paymentMethod === 'cash' ? choices.changeFrom : '');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useHardwareBack } from '@/hooks/backNavigation';
 import { useSettled } from '@/hooks/clock';
 import { useGutter } from '@/hooks/layout';
 import { t } from '@/lib/i18n';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement | null {
   const [text, setText] = useState('');
   const query = useSettled(text.trim());
   const paddingHorizontal = useGutter();
+  useHardwareBack(text !== '', () => setText(''));
   if (!address) return null;
 
   return (

@@ -6,6 +6,7 @@ import { useDishSheet } from '@/components/dish/useDishSheet';
 import { List } from '@/components/List';
 import { Placeholder } from '@/components/Placeholder';
 import { Heading } from '@/components/Text';
+import { useHardwareBack } from '@/hooks/backNavigation';
 import { useNarrow } from '@/hooks/layout';
 import { t } from '@/lib/i18n';
 import { titleOf } from '@/lib/wording';
@@ -55,6 +56,8 @@ export function MenuView({ menu, dishId, rest }: Props): ReactElement {
     setSearch(text);
     list.current?.scrollToTop();
   }
+
+  useHardwareBack(search !== null, () => searchFor(null));
 
   const chips = (
     <CategoryChips

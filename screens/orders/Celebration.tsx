@@ -6,6 +6,7 @@ import { Cutout } from '@/components/Cutout';
 import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useEntrance } from '@/hooks/motion';
 import { tapSuccess } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
@@ -28,6 +29,7 @@ export function Celebration({ order, onDone }: { order: Order; onDone: () => voi
   const between = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
     burst.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
 
+  useAnnouncement(t('orders.thanks'));
   const finish = useEffectEvent(onDone);
   useEffect(() => {
     tapSuccess();

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { layout } from '@/components/layout';
 import { StatusDisc } from '@/components/StatusDisc';
 import { Heading, Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useNarrow } from '@/hooks/layout';
 import { arrivalOf } from '@/lib/arrival';
 import { dotted, formatDistance } from '@/lib/format';
@@ -44,6 +45,7 @@ interface Props {
 export function StatusPanel({ order, sighting, now }: Props): ReactElement {
   const [headline, detail] = summarise(order, sighting, now);
   const narrow = useNarrow();
+  useAnnouncement(t(`orders.status.${sighting.status}`));
   return (
     <Card accent={statusColors[sighting.status]} style={layout.row}>
       <StatusDisc status={sighting.status} size={narrow ? 44 : 56} />

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
+import { useDiscardConfirmation } from '@/hooks/backNavigation';
 import { useSaveContact } from '@/hooks/profile';
 import { explain } from '@/lib/explain';
 import { formatPhone } from '@/lib/format';
@@ -12,15 +13,26 @@ import { t } from '@/lib/i18n';
 import { showNotice } from '@/lib/notice';
 import { type Contact, contactSchema, type Profile } from '@domain/account';
 
+function toFormValues({ displayName, phone }: Pick<Profile, keyof Contact>): Contact {
+  return { displayName: displayName ?? '', phone: formatPhone(phone ?? '') };
+}
+
 export function ContactForm({ profile }: { profile: Profile }): ReactElement {
   const saving = useSaveContact();
-  const { control, handleSubmit } = useForm<Contact>({
+  const { control, formState, handleSubmit, reset } = useForm<Contact>({
     resolver: zodResolver(contactSchema),
-    values: { displayName: profile.displayName ?? '', phone: formatPhone(profile.phone ?? '') },
+    values: toFormValues(profile),
     resetOptions: { keepDirtyValues: true },
   });
+  useDiscardConfirmation(formState.isDirty);
+
   const submit = handleSubmit((contact) =>
-    saving.mutate(contact, { onSuccess: () => showNotice(t('profile.saved')) }),
+    saving.mutate(contact, {
+      onSuccess() {
+        reset(toFormValues(contact), { keepDirtyValues: false });
+        showNotice(t('profile.saved'));
+      },
+    }),
   );
 
   return (

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
@@ -14,13 +13,13 @@ import { Placeholder } from '@/components/Placeholder';
 import { Screen } from '@/components/Screen';
 import { Caption } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
+import { useDiscardConfirmation } from '@/hooks/backNavigation';
 import { sendFeedback } from '@/lib/api/account';
 import { explain } from '@/lib/explain';
 import { formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/routes';
 import { colors } from '@/lib/theme';
-import { ask } from '@/stores/dialog';
 import { FEEDBACK_LENGTH, type FeedbackRequest, feedbackRequestSchema } from '@domain/feedback';
 import { characterCount } from '@domain/text';
 
@@ -39,15 +38,7 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
   const fault = useFormState({ control }).errors.text?.message;
   const limits = { min: FEEDBACK_LENGTH.min, max: formatNumber(FEEDBACK_LENGTH.max) };
 
-  usePreventRemove(length > 0 && !sending.isSuccess, async ({ data }) => {
-    const agreed = await ask({
-      intent: 'warn',
-      title: t('feedback.discardTitle'),
-      yes: t('feedback.discard'),
-      no: t('feedback.keepWriting'),
-    });
-    if (agreed) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(length > 0 && !sending.isSuccess);
 
   const footer = (
     <>
