@@ -13,7 +13,6 @@ import { Text } from './Text';
 const ICONS = {
   danger: 'alert-circle',
   warning: 'information-circle',
-  success: 'checkmark-circle',
 } as const;
 
 interface Props {

@@ -46,7 +46,7 @@ test('checks 6 and 7: 200 of 500 points pay for 2,000 ₽, and delivery leaves 3
   await expect(slider).toHaveAttribute('aria-valuemax', '200');
   await app.drag(slider, 180, 0);
   await app.seesBill({ points: '−200', total: '1,800' });
-  await app.sees('Earns 72 points on delivery');
+  await app.sees('You get 72 points after delivery');
 
   await deliver(await app.placeOrder('1,800'));
   await app.sees('72 points earned');
@@ -124,4 +124,32 @@ test("the browser's Back never returns to a spent checkout", async ({
   await app.placeOrder('2,000');
   await page.goBack();
   await app.sees('Nearest to you');
+});
+
+test('the code, phone and payment method survive leaving checkout', async ({
+  app,
+  customer,
+  kitchen,
+}) => {
+  await app.open('/cart', { customer, cart: [kitchen, { Pie: 1 }] });
+  await app.tap(/^Checkout/);
+  await app.field(/^Phone/).fill('8 999 123 45 67');
+  await app.choose(/^Card/);
+  await app.applyCode('first10');
+  await app.seesBill({ total: '1,099' });
+
+  await app.tap('Back');
+  await app.tap('Add Pie');
+  await app.tap(/^Checkout/);
+  await expect(app.button('Place order, 1,800 ₽')).toBeEnabled();
+  await expect(app.field(/^Phone/)).toHaveValue('8 999 123 45 67');
+  await expect(app.role('radio', /^Card/)).toBeChecked();
+});
+
+test('the apartment can be corrected from checkout', async ({ app, customer, kitchen }) => {
+  await app.open('/checkout', { customer, cart: [kitchen, { Pie: 1 }] });
+  await app.tap('Edit Tverskaya ulitsa, 7');
+  await app.field('Apt').fill('45');
+  await app.tap('Save address');
+  await expect(app.button(/^Tverskaya ulitsa, 7, .*45/)).toBeVisible();
 });

@@ -110,3 +110,17 @@ for (const [what, fault, sentence] of [
     await app.placeOrder('2,000');
   });
 }
+
+test('an open order is listed offline, though the history never loaded', async ({
+  app,
+  network,
+  customer,
+  kitchen,
+}) => {
+  await placeOrder(customer, kitchen);
+  await app.open('/', { customer });
+  await app.sees(/Order placed/);
+  await network.airplaneMode(true);
+  await app.tab('Orders');
+  await app.sees('Under way');
+});

@@ -2,7 +2,7 @@ import { createPromo, expirePromo, orderCount } from '@/supabase/tests/support/o
 import { withOption } from '@/supabase/tests/support/samples';
 import { changeDish, changeVenue, type TestVenue } from '@/supabase/tests/support/venues';
 
-import { lostReply, reply } from './support/network';
+import { badGateway, lostReply, reply } from './support/network';
 import { expect, test } from './support/test';
 
 const NOT_PLACED = 'Order not placed, try again';
@@ -68,16 +68,18 @@ for (const moment of ['on the cart', 'on checkout', 'between the last look and t
       await app.open('/cart', { customer, cart: [kitchen, { Pie: 2, Pizza: 1 }] });
       await expect(app.button('Checkout, 2,500 ₽')).toBeEnabled();
 
-      if (moment === 'on the cart') {
-        await network.justBefore('quote-order', () => change(kitchen, promoCode));
-      }
       await app.tap(/^Checkout/);
       await app.applyCode(promoCode);
-      if (moment === 'on checkout') {
-        await expect(app.button('Place order, 2,000 ₽')).toBeEnabled();
+      await expect(app.button('Place order, 2,000 ₽')).toBeEnabled();
+
+      if (moment === 'on the cart') {
+        await app.tap('Back');
+        await network.justBefore('quote-order', () => change(kitchen, promoCode));
+        await app.tap(/^Checkout/);
+      } else if (moment === 'on checkout') {
         await change(kitchen, promoCode);
         await page.clock.fastForward('00:31');
-      } else if (moment !== 'on the cart') {
+      } else {
         await network.justBefore('place-order', () => change(kitchen, promoCode));
         await app.tap('Place order, 2,000 ₽');
       }
@@ -108,6 +110,32 @@ test('a server error keeps the cart, and trying again places one order', async (
   await app.button(/^Place order/).dblclick();
   await app.sees('Order placed');
   expect(await orderCount(customer)).toBe(1);
+});
+
+test.describe('when the order commits and the gateway answers 502', () => {
+  test.beforeEach(async ({ app, network, customer, kitchen }) => {
+    await network.spoil((route) => route.fetch().then(() => badGateway(route)), 'place-order');
+    await app.open('/checkout', { customer, cart: [kitchen, { Pie: 2 }] });
+  });
+
+  test('the order is looked up and tracked', async ({ app, customer }) => {
+    await app.placeOrder('2,000');
+    expect(await orderCount(customer)).toBe(1);
+  });
+
+  test('a retry with another payment method reports the earlier order', async ({
+    app,
+    network,
+  }) => {
+    await network.spoil(badGateway, 'find_order');
+    await app.tap(/^Place order/);
+    await app.sees(NOT_PLACED);
+
+    await network.mend();
+    await app.choose(/^Card/);
+    await app.tap(/^Place order/);
+    await app.sees('Your earlier order went through');
+  });
 });
 
 test.describe('when the order commits and its reply is lost', () => {
@@ -142,7 +170,7 @@ test.describe('when the order commits and its reply is lost', () => {
     await app.tap('Back');
     await app.tap('Add Pie');
     await network.mend();
-    await app.sees('Your earlier order went through', 'Your present cart is kept');
+    await app.sees('Your earlier order went through', 'Your current cart is kept');
     await app.tap('Close');
     await app.seesBill({ subtotal: '3,000' });
   });

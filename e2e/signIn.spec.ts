@@ -76,3 +76,33 @@ for (const [trouble, fault, sentence] of [
     await expect(app.part('cart-line')).toHaveText([/Pie/]);
   });
 }
+
+test('a code stays usable after Back, without a second e-mail', async ({ app, network }) => {
+  const email = freshEmail();
+  await app.open('/points');
+  await app.field('E-mail').fill(email);
+  await app.tap('Send me a code');
+  await app.sees('Check your e-mail');
+
+  await network.spoil(reply(429, '{"code":429}'), '/otp');
+  await app.tap('Back');
+  await app.tap('Send me a code');
+  await app.field('Code from the e-mail').fill(await waitForCode(email));
+  await app.sees(/A point is a ruble/);
+});
+
+test('signing in after an expired session restores the cart and the chosen address', async ({
+  app,
+  page,
+  customer,
+  kitchen,
+}) => {
+  await storageOf({ customer });
+  const workAddress = { line: 'улица Арбат, 10', label: 'work', isDefault: false } as const;
+  await app.install({ customer, address: workAddress, cart: [kitchen, { Pie: 1 }] });
+  await page.evaluate(() => localStorage.removeItem('kalach.auth'));
+  await app.visit('/checkout');
+
+  await app.signIn(customer.email);
+  await app.sees('1 × Pie', 'ulitsa Arbat, 10');
+});

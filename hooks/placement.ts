@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { fetchOrderByKey, placeOrder } from '@/lib/api/orders';
@@ -19,29 +19,61 @@ import { useOnline } from './online';
 import { refreshOrders, rememberOrder } from './orders';
 import { requote } from './quote';
 
-type Unkeyed = Omit<Placement, 'idempotencyKey'>;
+type OrderRequest = Omit<Placement, 'idempotencyKey'>;
 
-/** What happens when a key brings an order back, whether from placing it or from looking it up. */
-function useOrderArrival(): (key: string, order: Order, asked?: Unkeyed) => Promise<void> {
+const ADDRESS_FIELDS = ['line', 'apartment', 'entrance', 'floor', 'comment'] as const;
+
+/** False when a reused idempotency key returned an order that was placed with other details. */
+function matchesRequest(order: Order, request: OrderRequest): boolean {
+  return (
+    order.total === request.expectedTotal &&
+    order.paymentMethod === request.paymentMethod &&
+    order.changeFrom === request.changeFrom &&
+    order.phone === request.phone &&
+    ADDRESS_FIELDS.every(
+      (field) => (order.addressSnapshot[field] ?? '') === (request.address[field] ?? ''),
+    )
+  );
+}
+
+/** A failed lookup is harmless: the key stays pending, and a retry returns the same order. */
+const findOrderByKey = (key: string): Promise<Order | null> =>
+  fetchOrderByKey(key).catch(() => null);
+
+async function placeOrFindOrder(placement: Placement): Promise<Order> {
+  try {
+    return await placeOrder(placement);
+  } catch (error) {
+    // A gateway error or a truncated response can follow a committed order.
+    const canLookUp = !(error instanceof Refused) && onlineManager.isOnline();
+    const order = canLookUp ? await findOrderByKey(placement.idempotencyKey) : null;
+    if (!order) throw error;
+    return order;
+  }
+}
+
+type OrderHandler = (key: string, order: Order, request?: OrderRequest) => Promise<void>;
+
+/** Handles the order that the pending key returned, from a placement or from a lookup. */
+function usePlacedOrderHandler(): OrderHandler {
   const navigation = useNavigation();
 
-  return async (key, order, asked) => {
-    // A lookup and a retry can both find the order. The first one settles it.
+  return async (key, order, request) => {
+    // A lookup and a retry can both return the order. Only the first is handled.
     if (usePendingOrder.getState().key !== key) return;
     rememberOrder(order);
     refreshOrders();
 
     if (settlePendingOrder(order)) {
-      const justPlaced =
-        asked?.expectedTotal === order.total && asked.address.line === order.addressSnapshot.line;
+      const justPlaced = request !== undefined && matchesRequest(order, request);
       if (!justPlaced) showNotice(t('checkout.earlier.title'));
       const params = { orderId: order.id, ...(justPlaced && { justPlaced }) };
-      // Back must not lead to the spent checkout.
+      // Back must not return to the completed checkout.
       navigation.navigate('Tabs', undefined, { pop: true });
       return navigation.navigate('Order', params);
     }
 
-    const agreed = await ask({
+    const confirmed = await ask({
       intent: 'confirm',
       title: t('checkout.earlier.title'),
       message: t('checkout.earlier.message', {
@@ -52,23 +84,24 @@ function useOrderArrival(): (key: string, order: Order, asked?: Unkeyed) => Prom
       yes: t('checkout.earlier.open'),
       no: t('common.close'),
     });
-    if (agreed) navigation.navigate('Order', { orderId: order.id });
+    if (confirmed) navigation.navigate('Order', { orderId: order.id });
   };
 }
 
-export function usePlaceOrder(): UseMutationResult<void, Error, Unkeyed> {
+export function usePlaceOrder(): UseMutationResult<void, Error, OrderRequest> {
   const navigation = useNavigation();
-  const arrive = useOrderArrival();
+  const handlePlacedOrder = usePlacedOrderHandler();
   return useMutation({
-    async mutationFn(asked) {
+    async mutationFn(request) {
       const idempotencyKey = await reserveOrderKey();
-      void arrive(idempotencyKey, await placeOrder({ ...asked, idempotencyKey }), asked);
+      const order = await placeOrFindOrder({ ...request, idempotencyKey });
+      void handlePlacedOrder(idempotencyKey, order, request);
     },
     async onError(error, { venueId }) {
       // Checkout displays the error only while it is on screen.
       if (!navigation.isFocused()) showNotice(t('checkout.notPlaced'));
       if (!(error instanceof Refused)) return;
-      // No line is marked when only the sum moved, so that is said aloud.
+      // These refusals mark no line, so a notice explains them.
       if (['total_changed', 'too_many_points'].includes(error.refusal.code))
         showNotice(explain(error));
       void refreshMenu(venueId);
@@ -77,20 +110,19 @@ export function usePlaceOrder(): UseMutationResult<void, Error, Unkeyed> {
   });
 }
 
-/** Asks whether a placement that got no reply went through after all. It never sends it again. */
+/** Checks whether a placement that got no response was committed. It never resends. */
 export function usePendingOrderLookup(): void {
-  const arrive = useOrderArrival();
+  const handlePlacedOrder = usePlacedOrderHandler();
   const customer = useCustomer();
   const online = useOnline();
 
-  const lookUp = useEffectEvent(async () => {
+  const lookUpPendingOrder = useEffectEvent(async () => {
     const { key } = usePendingOrder.getState();
-    // A failed lookup is harmless: the key stays, and placing with it returns the same order.
-    const order = key && (await fetchOrderByKey(key).catch(() => null));
-    if (key && order) await arrive(key, order);
+    const order = key && (await findOrderByKey(key));
+    if (key && order) await handlePlacedOrder(key, order);
   });
 
   useEffect(() => {
-    if (customer && online) void lookUp();
+    if (customer && online) void lookUpPendingOrder();
   }, [customer, online]);
 }

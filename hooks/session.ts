@@ -24,7 +24,7 @@ function followSession(customer: Customer | null): void {
       predicate: ({ state }) => state.status === 'error',
     });
   } else if (useSession.getState().customer) {
-    void signOut({ keepCart: true });
+    void signOut({ expired: true });
     showNotice(t('trouble.refusal.unauthorized'));
   }
 }

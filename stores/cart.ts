@@ -71,9 +71,12 @@ export function removeLine(line: Line): () => void {
   };
 }
 
+export const getLatestLine = (itemId: string): Line | undefined =>
+  useCart.getState().lines.findLast((line) => line.itemId === itemId);
+
 /** Takes one from the dish's latest line, for a menu row that counts all its lines together. */
 export function takeOneAway(itemId: string): void {
-  const line = useCart.getState().lines.findLast((other) => other.itemId === itemId);
+  const line = getLatestLine(itemId);
   if (line) setLineQty(line, line.qty - 1);
 }
 

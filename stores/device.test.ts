@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useAddressChoice } from './address';
 import { useCart } from './cart';
+import { useCheckoutInput } from './checkout';
 import { restoreDevice } from './device';
 import formatOne from './fixtures/format-1.json';
 import { useGuest } from './guest';
@@ -23,6 +24,7 @@ test('everything stored in format 1 opens whole', async () => {
     useCart,
     usePendingOrder,
     useLanguageChoice,
+    useCheckoutInput,
   ];
   expect(stores.map((store) => store.getState())).toEqual(
     Object.values(formatOne).map(({ data }) => data),

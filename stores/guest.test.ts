@@ -24,3 +24,11 @@ test('when the default goes, the next address takes its place', () => {
   removeGuestAddresses([home.id]);
   expect(useGuest.getState().addresses).toMatchObject([{ id: work.id, isDefault: true }]);
 });
+
+test('retyping an address keeps its exact pin and its label', () => {
+  saveGuestAddress(anAddress({ lat: 55.7585, exact: true, label: 'home' }));
+  saveGuestAddress(anAddress({ lat: 55.76, exact: false, label: 'other' }));
+  expect(useGuest.getState().addresses).toMatchObject([
+    { lat: 55.7585, exact: true, label: 'home' },
+  ]);
+});

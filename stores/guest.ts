@@ -28,19 +28,32 @@ function keepAddresses(addresses: Address[], preferredDefault?: Address): void {
   });
 }
 
+/** The same rules as `private.keep_address` applies to an account's addresses. */
+function mergeDuplicate(address: Address, duplicate: Address): Address {
+  const { lat, lng, exact } = duplicate.exact && !address.exact ? duplicate : address;
+  return {
+    ...address,
+    lat,
+    lng,
+    exact,
+    label: address.label === 'other' ? duplicate.label : address.label,
+    entrance: address.entrance || duplicate.entrance,
+    floor: address.floor || duplicate.floor,
+    comment: address.comment || duplicate.comment,
+    isDefault: address.isDefault || duplicate.isDefault,
+  };
+}
+
 /** Replaces the address's earlier version, and any other entry for the same door. */
 export function saveGuestAddress(address: Address): void {
   const { addresses } = useGuest.getState();
-  const twin = addresses.find((old) => old.id !== address.id && isSameDoor(old, address));
-  const merged = {
-    ...address,
-    entrance: address.entrance || twin?.entrance,
-    floor: address.floor || twin?.floor,
-    comment: address.comment || twin?.comment,
-  };
+  const duplicate = addresses.find(
+    (saved) => saved.id !== address.id && isSameDoor(saved, address),
+  );
+  const merged = duplicate ? mergeDuplicate(address, duplicate) : address;
   const byId = new Map([...addresses, merged].map((entry) => [entry.id, entry]));
-  const kept = [...byId.values()].filter((entry) => entry !== twin);
-  keepAddresses(kept, address.isDefault || twin?.isDefault ? merged : undefined);
+  const kept = [...byId.values()].filter((entry) => entry !== duplicate);
+  keepAddresses(kept, merged.isDefault ? merged : undefined);
 }
 
 export const removeGuestAddresses = (ids: string[]): void =>

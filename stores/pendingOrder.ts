@@ -6,6 +6,7 @@ import { sameLines } from '@domain/lines';
 import type { Order } from '@domain/order';
 
 import { useCart } from './cart';
+import { useCheckoutInput } from './checkout';
 import { createStored } from './stored';
 
 /** The idempotency key of a placement that has not yet brought an order back. */
@@ -29,5 +30,6 @@ export function settlePendingOrder(order: Order): boolean {
   // The cart goes first: a crash in between must not leave it orderable under a new key.
   if (isThisCart) useCart.reset();
   usePendingOrder.reset();
+  useCheckoutInput.reset();
   return isThisCart;
 }

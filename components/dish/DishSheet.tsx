@@ -7,9 +7,10 @@ import { t } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
 import { descriptionOf, nameOf, titleOf, weightOf } from '@/lib/wording';
 import { addToCart } from '@/stores/addToCart';
+import { getLatestLine } from '@/stores/cart';
 import type { MenuItem, Venue } from '@domain/catalogue';
 import { buildLine, MAX_LINE_QTY } from '@domain/lines';
-import { defaultOptionIds, unansweredGroup } from '@domain/options';
+import { defaultOptionIds, optionProblem, unansweredGroup } from '@domain/options';
 
 import { Button } from '../Button';
 import { layout } from '../layout';
@@ -19,6 +20,12 @@ import { Stepper } from '../Stepper';
 import { Caption, Heading, Text } from '../Text';
 import { OptionChoices } from './OptionChoices';
 
+/** The options of the item's latest cart line, if they are still valid, or else the defaults. */
+function getInitialOptionIds(item: MenuItem): string[] {
+  const line = getLatestLine(item.id);
+  return line && !optionProblem(item, line.optionIds) ? line.optionIds : defaultOptionIds(item);
+}
+
 interface Props {
   venue: Venue;
   item: MenuItem;
@@ -26,7 +33,7 @@ interface Props {
 }
 
 export function DishSheet({ venue, item, onClose }: Props): ReactElement {
-  const [optionIds, setOptionIds] = useState(() => defaultOptionIds(item));
+  const [optionIds, setOptionIds] = useState(() => getInitialOptionIds(item));
   const [qty, setQty] = useState(1);
   const paddingHorizontal = useGutter();
   const narrow = useNarrow();

@@ -12,7 +12,7 @@ const FAR = { lat: 55.8, lng: 37.7 };
 const ZONES = [{ city: 'moscow', polygon: [HOME, NEARBY, FAR] }];
 
 const reports = { onDragStart: jest.fn(), onDragEnd: jest.fn(), onUnavailable: jest.fn() };
-const closeUp = (centre) => ({ centre, zoom: 'street' });
+const closeUp = (centre) => ({ centre });
 const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const region = (point, delta = 0.005) => ({
   ...coordinate(point),

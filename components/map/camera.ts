@@ -10,7 +10,7 @@ interface MapBox {
 }
 
 export const CAMERA_MS = 400;
-const SPANS = { city: 0.2, street: 0.005 };
+const STREET_SPAN_DEGREES = 0.005;
 /** Leaves room for the markers that stand on a frame's edge. */
 const FRAME_MARGIN = 1.5;
 
@@ -19,14 +19,13 @@ function extent(values: number[]): { middle: number; span: number } {
   const high = Math.max(...values);
   return {
     middle: (low + high) / 2,
-    span: Math.max((high - low) * FRAME_MARGIN, SPANS.street),
+    span: Math.max((high - low) * FRAME_MARGIN, STREET_SPAN_DEGREES),
   };
 }
 
 export function boxOf(camera: Camera): MapBox {
   if ('centre' in camera) {
-    const span = SPANS[camera.zoom];
-    return { centre: camera.centre, latSpan: span, lngSpan: span };
+    return { centre: camera.centre, latSpan: STREET_SPAN_DEGREES, lngSpan: STREET_SPAN_DEGREES };
   }
   const points = camera.frame.length > 0 ? camera.frame : [CITY_CENTRES.moscow];
   const lat = extent(points.map((point) => point.lat));

@@ -1,8 +1,8 @@
 import type { Point } from '@domain/geo';
 import type { CityZone } from '@domain/zone';
 
-/** Centre on a point, or frame several. */
-export type Camera = { centre: Point; zoom: 'city' | 'street' } | { frame: Point[] };
+/** Centre on a point at street zoom, or frame several. */
+export type Camera = { centre: Point } | { frame: Point[] };
 
 export interface MapMarker {
   /** A marker that keeps its id glides to a new point instead of being redrawn. */

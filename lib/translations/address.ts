@@ -38,7 +38,7 @@ export const address = {
     weDeliver: 'We deliver here',
     venuesNearby_one: '{{count}} venue nearby',
     venuesNearby_other: '{{count}} venues nearby',
-    noVenuesYet: 'In our zone, but no venues are near yet',
+    noVenuesYet: 'In our zone, but no venues nearby yet',
     moveToDoor: 'The pin is approximate: move it to your door.',
     street: 'Street',
     house: 'House',
@@ -125,7 +125,7 @@ export const address = {
     label: {
       home: 'Дом',
       work: 'Работа',
-      other: 'Другое',
+      other: 'Другой',
     },
     save: 'Сохранить адрес',
     add: 'Добавить адрес',

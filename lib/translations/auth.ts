@@ -12,7 +12,7 @@ export const auth = {
     sendCode: 'Send me a code',
     usePassword: 'Use a password instead',
     useCode: 'Use a code instead',
-    checkMail: 'Check your mail',
+    checkMail: 'Check your e-mail',
     codeSentTo: 'We sent a 6-digit code to {{email}}',
     code: 'Code from the e-mail',
     resend: 'Send a new code',
@@ -23,7 +23,7 @@ export const auth = {
   ru: {
     title: 'Вход',
     signIn: 'Войти',
-    welcome: 'Добро пожаловать в Калач',
+    welcome: 'Добро пожаловать в «Калач»',
     codeHint: 'Пришлём код на почту. Если вы у нас впервые, он же создаст аккаунт.',
     passwordHint: 'Введите пароль, который задали в профиле. Забыли? Войдите по коду.',
     email: 'Эл. почта',

@@ -9,7 +9,7 @@ export const checkout = {
     codeApplied: 'Code applied',
     removeCode: 'Remove the code',
     payWithPoints: 'Pay with points',
-    pointsLimit: 'You have {{balance}} · up to {{max}} on this order',
+    pointsLimit: 'Balance: {{balance}} · use up to {{max}} on this order',
     pointsLowered: 'Lowered from {{from}} to {{to}}, the most this order allows.',
     payment: 'Payment to the courier',
     method: {
@@ -24,8 +24,8 @@ export const checkout = {
       delivery: 'Delivery',
       total: 'Total',
     },
-    willEarn_one: 'Earns {{count}} point on delivery',
-    willEarn_other: 'Earns {{count}} points on delivery',
+    willEarn_one: 'You get {{count}} point after delivery',
+    willEarn_other: 'You get {{count}} points after delivery',
     place: 'Place order',
     acceptChanges: 'Accept changes',
     notPlaced: 'Order not placed, try again',
@@ -37,7 +37,7 @@ export const checkout = {
     earlier: {
       title: 'Your earlier order went through',
       message:
-        'Order {{number}} from {{venue}}, {{total}}. Your present cart is kept and has not been ordered.',
+        'Order {{number}} from {{venue}}, {{total}}. Your current cart is kept and has not been ordered.',
       open: 'Open that order',
     },
   },
@@ -51,14 +51,14 @@ export const checkout = {
     codeApplied: 'Промокод применён',
     removeCode: 'Убрать промокод',
     payWithPoints: 'Оплатить баллами',
-    pointsLimit: 'У вас {{balance}} · в этом заказе до {{max}}',
+    pointsLimit: 'Баллов: {{balance}} · можно списать до {{max}}',
     pointsLowered: 'Уменьшили с {{from}} до {{to}}: больше в этом заказе нельзя.',
     payment: 'Оплата курьеру',
     method: {
       cash: 'Наличными',
       card_on_delivery: 'Картой курьеру',
     },
-    changeFrom: 'Сдача с какой суммы',
+    changeFrom: 'Сдача с… (необязательно)',
     bill: {
       subtotal: 'Блюда',
       discount: 'Скидка',
@@ -80,7 +80,7 @@ export const checkout = {
     earlier: {
       title: 'Предыдущий заказ всё же оформлен',
       message:
-        'Заказ {{number}}, «{{venue}}», {{total}}. Нынешняя корзина сохранена и не оформлена.',
+        'Заказ №\u00a0{{number}}, «{{venue}}», {{total}}. Текущая корзина сохранена и не оформлена.',
       open: 'Открыть тот заказ',
     },
   },

@@ -39,7 +39,7 @@ export const venue = {
       georgian: 'Грузинская',
       uzbek: 'Узбекская',
       asian: 'Азиатская',
-      healthy: 'Здоровая',
+      healthy: 'Здоровая еда',
       bakery: 'Выпечка',
       sweets: 'Десерты',
       coffee: 'Кофе',

@@ -19,9 +19,11 @@ import type { Address } from '@domain/address';
 import { MAX_ADDRESS_QUERY_LENGTH, type Suggestion } from '@domain/suggestions';
 
 import { DoorFields } from './DoorFields';
+import { splitApartment } from './line';
 import { PickerHeader } from './PickerHeader';
 import { PinMap } from './PinMap';
 import { PinSummary } from './PinSummary';
+import { SignInRow } from './SignInRow';
 import { StartingPoints } from './StartingPoints';
 import { StreetFields } from './StreetFields';
 import { Suggestions } from './Suggestions';
@@ -53,6 +55,13 @@ export function AddressPicker({ edited, onDone }: Props): ReactElement {
     if (search.data?.apartment) form.setValue('apartment', search.data.apartment);
     if (suggestion.kind === 'street') searchField.current?.focus();
     else searchField.current?.blur();
+  }
+
+  function keepAsTyped(): void {
+    const { line, apartment } = splitApartment(draft.query);
+    dispatch({ type: 'keptAsTyped', line });
+    if (apartment) form.setValue('apartment', apartment);
+    if (hasMap) searchField.current?.blur();
   }
 
   function choose(address: Address): void {
@@ -103,12 +112,19 @@ export function AddressPicker({ edited, onDone }: Props): ReactElement {
             }
           >
             {draft.searching && (
-              <Suggestions search={search} answered={answered} picker={picker} onPick={pick} />
+              <Suggestions
+                search={search}
+                answered={answered}
+                hasMap={hasMap}
+                onPick={pick}
+                onKeepAsTyped={keepAsTyped}
+              />
             )}
             {!draft.searching && !draft.pin && <StartingPoints picker={picker} onChoose={choose} />}
             {!draft.searching && draft.pin && (
               <>
                 <PinSummary picker={picker} pin={draft.pin} />
+                {draft.pin.origin === 'device' && <SignInRow />}
                 {pinCity && draft.pin.origin !== 'suggestion' && (
                   <StreetFields picker={picker} city={pinCity} />
                 )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,11 +8,11 @@ import { useSavedAddresses } from '@/hooks/addresses';
 import { t } from '@/lib/i18n';
 import { placeName } from '@/lib/placeName';
 import { colors } from '@/lib/theme';
-import { useCustomer } from '@/stores/session';
 import type { Address } from '@domain/address';
 
 import { AddressRow } from './AddressRow';
 import { joinLine } from './line';
+import { SignInRow } from './SignInRow';
 import type { Picker } from './usePicker';
 
 /** What the panel offers while there is no pin yet. */
@@ -24,9 +23,7 @@ export function StartingPoints({
   picker: Picker;
   onChoose: (address: Address) => void;
 }): ReactElement {
-  const navigation = useNavigation();
   const saved = useSavedAddresses();
-  const isGuest = useCustomer() === null;
   const { words } = picker.draft;
   const means = picker.hasMap ? 'withMap' : 'withoutMap';
 
@@ -46,13 +43,7 @@ export function StartingPoints({
         {!picker.hasMap && (
           <LinkRow icon="locate" title={t('address.locate')} onPress={picker.locate} />
         )}
-        {!words && isGuest && saved.length === 0 && (
-          <LinkRow
-            icon="person-outline"
-            title={t('address.haveAccount')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        )}
+        {!words && <SignInRow />}
       </View>
     </>
   );

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AwaitingRest } from '@/components/Awaiting';
 import { Callout } from '@/components/Callout';
@@ -11,7 +11,6 @@ import { placeName } from '@/lib/placeName';
 import type { Suggestion, SuggestReply } from '@domain/suggestions';
 
 import { joinLine } from './line';
-import type { Picker } from './usePicker';
 
 const ICONS = {
   house: 'location-outline',
@@ -24,11 +23,18 @@ interface Props {
   search: UseQueryResult<SuggestReply>;
   /** False while the reply on show is for an earlier text. */
   answered: boolean;
-  picker: Picker;
+  hasMap: boolean;
   onPick: (suggestion: Suggestion) => void;
+  onKeepAsTyped: () => void;
 }
 
-export function Suggestions({ search, answered, picker, onPick }: Props): ReactElement {
+export function Suggestions({
+  search,
+  answered,
+  hasMap,
+  onPick,
+  onKeepAsTyped,
+}: Props): ReactElement {
   const suggestions = search.data?.suggestions ?? [];
   if (!search.data || (!answered && (search.isPaused || suggestions.length === 0))) {
     return <AwaitingRest error={search.error} onRetry={search.refetch} />;
@@ -36,18 +42,14 @@ export function Suggestions({ search, answered, picker, onPick }: Props): ReactE
   if (search.data.outsideZone)
     return <Callout tone="danger" text={t('trouble.refusal.outside_zone')} />;
 
-  const means = picker.hasMap ? 'withMap' : 'withoutMap';
-  function keepAsTyped(): void {
-    if (picker.hasMap) Keyboard.dismiss();
-    picker.dispatch({ type: 'keptAsTyped' });
-  }
+  const means = hasMap ? 'withMap' : 'withoutMap';
 
   if (suggestions.length === 0) {
     return (
       <Callout
         tone="warning"
         text={t('address.unknownStreet')}
-        action={{ label: t(`address.keepAsTyped.${means}`), onPress: keepAsTyped }}
+        action={{ label: t(`address.keepAsTyped.${means}`), onPress: onKeepAsTyped }}
       />
     );
   }
@@ -74,7 +76,7 @@ export function Suggestions({ search, answered, picker, onPick }: Props): ReactE
         icon="help-circle-outline"
         title={t('address.notListed')}
         detail={t(`address.keepAsTyped.${means}`)}
-        onPress={keepAsTyped}
+        onPress={onKeepAsTyped}
       />
     </View>
   );

@@ -85,3 +85,19 @@ test('a map still coasting at a pick moves no pin, and returns to it', () => {
     camera: { centre: metresNorth(300) },
   });
 });
+
+test('an unlisted street survives any number of drags and metro stations', () => {
+  const station = {
+    type: 'picked',
+    suggestion: { kind: 'metro', city: 'moscow', ...metresNorth(9000) },
+  };
+  const draft = after(
+    { type: 'keptAsTyped', line: 'Бубличный тупик 4' },
+    draggedTo(metresNorth(400)),
+    draggedTo(metresNorth(2100)),
+    station,
+    station,
+    draggedTo(metresNorth(15_000)),
+  );
+  expect(draft.words).toEqual({ street: 'Бубличный тупик', house: '4' });
+});

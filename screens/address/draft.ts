@@ -27,8 +27,8 @@ export interface Draft {
   pin: Pin | null;
   /** The street and house that the customer chose or typed. A lookup never replaces them. */
   words: Words | null;
-  /** How far the pin may move before the words no longer name it. Null while they have no place. */
-  leash: { point: Point; lengthM: number } | null;
+  /** Moving the pin out of this circle clears `words`. Null for an unlisted street: it can be anywhere. */
+  anchor: { point: Point; radiusM: number } | null;
   /** Counts the customer's actions, so that a position fix can tell that it is late. */
   moves: number;
 }
@@ -36,17 +36,17 @@ export interface Draft {
 export type DraftEvent =
   | { type: 'typed'; query: string }
   | { type: 'picked'; suggestion: Suggestion }
-  | { type: 'keptAsTyped' }
+  | { type: 'keptAsTyped'; line: string }
   | { type: 'worded'; words: Words }
   | { type: 'dragStarted' }
   | { type: 'dragEnded'; point: Point }
   | { type: 'switchedCity'; city: City }
   | { type: 'located'; point: Point; exact: boolean; askedAtMove: number };
 
-const closeUp = (centre: Point): Camera => ({ centre, zoom: 'street' });
+const closeUp = (centre: Point): Camera => ({ centre });
 
-const estimateAround = (pin: Pin | null): Draft['leash'] =>
-  pin && { point: pin.point, lengthM: ESTIMATE_M };
+const createAnchor = (pin: Pin | null): Draft['anchor'] =>
+  pin && { point: pin.point, radiusM: ESTIMATE_M };
 
 export const blankDraft = (city: City): Draft => ({
   city,
@@ -56,7 +56,7 @@ export const blankDraft = (city: City): Draft => ({
   dragging: false,
   pin: null,
   words: null,
-  leash: null,
+  anchor: null,
   moves: 0,
 });
 
@@ -67,7 +67,7 @@ export function draftOf({ city, line, lat, lng, exact }: Address): Draft {
     camera: closeUp(pin.point),
     pin,
     words: splitLine(line),
-    leash: estimateAround(pin),
+    anchor: createAnchor(pin),
   };
 }
 
@@ -81,7 +81,7 @@ function pick(
 
   if (kind === 'metro' || kind === 'district') {
     const pin: Pin = { point, origin: 'area', exact: false };
-    const words = draft.leash ? null : draft.words;
+    const words = draft.anchor ? null : draft.words;
     return {
       city,
       camera: closeUp(point),
@@ -89,7 +89,7 @@ function pick(
       searching: false,
       pin,
       words,
-      leash: { point, lengthM: STREET_M },
+      anchor: null,
     };
   }
   if (house === null) {
@@ -98,25 +98,23 @@ function pick(
           query: '',
           searching: false,
           words: { street, house: draft.words?.house ?? '' },
-          leash: estimateAround(draft.pin),
+          anchor: createAnchor(draft.pin),
         }
       : { city, camera: closeUp(point), query: `${placeName(street)}, `, pin: null, words: null };
   }
 
   const words = { street, house };
-  const leash = { point, lengthM: exact ? PIN_SNAP_M : ESTIMATE_M };
-  const named = { city, query: placeName(joinLine(words)), searching: false, words, leash };
-  return handPinWithin(leash.lengthM)
+  const anchor = { point, radiusM: exact ? PIN_SNAP_M : ESTIMATE_M };
+  const named = { city, query: placeName(joinLine(words)), searching: false, words, anchor };
+  return handPinWithin(anchor.radiusM)
     ? named
     : { ...named, camera: closeUp(point), pin: { point, origin: 'suggestion', exact } };
 }
 
-function movePin({ words, leash, query }: Draft, pin: Pin): Partial<Draft> {
+function movePin({ words, anchor, query }: Draft, pin: Pin): Partial<Draft> {
   const wordsHold =
-    words !== null && (!leash || distanceM(leash.point, pin.point) <= leash.lengthM);
-  const naming = wordsHold
-    ? { query, leash: leash ?? estimateAround(pin) }
-    : { query: '', words: null };
+    words !== null && (!anchor || distanceM(anchor.point, pin.point) <= anchor.radiusM);
+  const naming = wordsHold ? { query } : { query: '', words: null };
   return { ...naming, pin, dragging: false, searching: false };
 }
 
@@ -135,12 +133,14 @@ function changesFor(draft: Draft, event: DraftEvent): Partial<Draft> {
         query: '',
         searching: false,
         pin,
-        words: splitLine(draft.query),
-        leash: estimateAround(pin),
+        words: splitLine(event.line),
+        anchor: null,
       };
     }
-    case 'worded':
-      return { words: event.words, leash: estimateAround(draft.pin) };
+    case 'worded': {
+      const isUnlisted = draft.words !== null && draft.anchor === null;
+      return { words: event.words, anchor: isUnlisted ? null : createAnchor(draft.pin) };
+    }
     case 'dragStarted':
       return { dragging: true };
     case 'dragEnded':

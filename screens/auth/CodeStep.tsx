@@ -6,27 +6,29 @@ import { Field } from '@/components/Field';
 import { Greeting } from '@/components/Greeting';
 import { Page } from '@/components/Page';
 import { useNow } from '@/hooks/clock';
-import { sendCode, signInWithCode } from '@/lib/api/auth';
+import { Failure } from '@/lib/failure';
 import { t } from '@/lib/i18n';
 import { showNotice } from '@/lib/notice';
 
 import { Attempt } from './Attempt';
+import { getSecondsUntilResend, requestCode, submitCode } from './codeRequest';
 
 const CODE_LENGTH = 6;
-/** Supabase sends one code a minute to an address. */
-const RESEND_SECONDS = 60;
 
 export function CodeStep({ email }: { email: string }): ReactElement {
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(Date.now);
-  const seconds = RESEND_SECONDS - Math.max(0, Math.floor((useNow(1000) - sentAt) / 1000));
+  const seconds = getSecondsUntilResend(email, useNow(1000));
 
-  const check = useMutation({ mutationFn: (digits: string) => signInWithCode(email, digits) });
+  const check = useMutation({
+    mutationFn: (digits: string) => submitCode(email, digits),
+    onError(error) {
+      if (error instanceof Failure && error.reason === 'wrong_code') setCode('');
+    },
+  });
   const resend = useMutation({
-    mutationFn: () => sendCode(email),
+    mutationFn: () => requestCode(email),
     onMutate: check.reset,
     onSuccess() {
-      setSentAt(Date.now());
       setCode('');
       showNotice(t('auth.codeResent'));
     },

@@ -10,10 +10,11 @@ import { Greeting } from '@/components/Greeting';
 import { Page } from '@/components/Page';
 import { PasswordField } from '@/components/PasswordField';
 import { SupportLinks } from '@/components/SupportLinks';
-import { sendCode, signInWithPassword } from '@/lib/api/auth';
+import { signInWithPassword } from '@/lib/api/auth';
 import { t } from '@/lib/i18n';
 
 import { Attempt } from './Attempt';
+import { requestCode } from './codeRequest';
 
 const byCode = z.object({
   email: z
@@ -40,7 +41,7 @@ export function EmailStep({
   const attempt = useMutation({
     async mutationFn(typed: Credentials) {
       if (withPassword) return signInWithPassword(typed.email, typed.password);
-      await sendCode(typed.email);
+      await requestCode(typed.email);
       onCodeSent(typed.email);
     },
   });

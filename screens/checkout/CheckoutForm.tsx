@@ -1,72 +1,41 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 
 import { Bill } from '@/components/Bill';
-import { Card, RowCard } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { DeliveryGoal } from '@/components/DeliveryGoal';
 import { FormField } from '@/components/FormField';
 import { LineSummary } from '@/components/LineSummary';
-import { LinkRow } from '@/components/LinkRow';
 import { Page } from '@/components/Page';
 import { Caption } from '@/components/Text';
-import { useProfile } from '@/hooks/profile';
 import { useQuote } from '@/hooks/quote';
-import { dotted, formatPhone } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { placeName } from '@/lib/placeName';
 import { colors } from '@/lib/theme';
-import { doorOf, etaOf, nameOf } from '@/lib/wording';
+import { etaOf, nameOf } from '@/lib/wording';
+import { useCheckoutInput } from '@/stores/checkout';
 import { lineKey } from '@domain/lines';
-import type { PromoCode } from '@domain/promo';
 
-import { type Choices, choicesSchema } from './form';
+import { AddressCard } from './AddressCard';
 import { Payment } from './Payment';
 import { PlaceOrder } from './PlaceOrder';
 import { type Basket, draftOf, planCheckout } from './plan';
 import { PointsCard } from './PointsCard';
 import { PromoField } from './PromoField';
+import { useCheckoutForm } from './useCheckoutForm';
 
 export function CheckoutForm({ venue, lines, address }: Omit<Basket, 'promo'>): ReactElement {
-  const navigation = useNavigation();
-  const [promo, setPromo] = useState<PromoCode | null>(null);
+  const promo = useCheckoutInput((input) => input.promo);
   const basket = { venue, lines, address, promo };
   const draft = draftOf(basket);
   const quote = useQuote(draft);
 
-  const phone = formatPhone(useProfile().data?.phone ?? '');
-  const initial: Choices = {
-    phone,
-    promoText: '',
-    requestedPoints: 0,
-    paymentMethod: 'cash',
-    changeFrom: '',
-  };
-  const form = useForm<Choices>({
-    resolver: zodResolver(choicesSchema),
-    mode: 'onTouched',
-    // The remembered phone may arrive late, and must not replace anything already entered.
-    values: initial,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { form, values } = useCheckoutForm();
   const { control } = form;
-  const plan = planCheckout(basket, quote.data, { ...initial, ...useWatch({ control }) });
+  const plan = planCheckout(basket, quote.data, values);
   const { totals } = plan;
 
   return (
     <Page footer={<PlaceOrder venue={venue} plan={plan} quote={quote} />}>
-      <RowCard>
-        <LinkRow
-          icon="location"
-          title={placeName(address.line)}
-          detail={dotted(
-            doorOf(address),
-            t('checkout.arrivesIn', { eta: etaOf(quote.data?.venue ?? venue) }),
-          )}
-          onPress={() => navigation.navigate('Address')}
-        />
-      </RowCard>
+      <AddressCard address={address} eta={etaOf(quote.data?.venue ?? venue)} />
       <FormField
         control={control}
         name="phone"
@@ -87,7 +56,7 @@ export function CheckoutForm({ venue, lines, address }: Omit<Basket, 'promo'>): 
         draft={draft}
         promo={promo}
         refusal={plan.promoRefusal}
-        onChange={setPromo}
+        onChange={(appliedPromo) => useCheckoutInput.setState({ promo: appliedPromo })}
       />
       {quote.data && quote.data.pointsBalance > 0 && (
         <PointsCard

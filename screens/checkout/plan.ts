@@ -42,7 +42,14 @@ export interface Plan {
 /** These are worked out afresh here, since the quote on hand may be for an earlier cart. */
 const JUDGED_HERE: Refusal['code'][] = ['lines_changed', 'below_minimum'];
 
-export const isPromoRefusal = ({ code }: Refusal): boolean => code.includes('promo');
+const PROMO_REFUSAL_CODES: Refusal['code'][] = [
+  'promo_invalid',
+  'promo_first_order_only',
+  'promo_in_use',
+  'too_many_promo_attempts',
+];
+
+export const isPromoRefusal = ({ code }: Refusal): boolean => PROMO_REFUSAL_CODES.includes(code);
 
 /** What the server is asked to quote. Points, payment and the door change without a call. */
 export const draftOf = ({ venue, lines, address, promo }: Basket): OrderDraft => ({

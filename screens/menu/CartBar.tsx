@@ -13,21 +13,29 @@ import { t } from '@/lib/i18n';
 import { colors, radii } from '@/lib/theme';
 import { nameOf } from '@/lib/wording';
 import { useCart } from '@/stores/cart';
-import { countOf } from '@domain/lines';
+import type { MenuItem } from '@domain/catalogue';
+import { countOf, orderable, reviewLines } from '@domain/lines';
 import { subtotalOf } from '@domain/totals';
 
 export const CART_BAR_CLEARANCE = 64;
 
-export function CartBar({ venueId }: { venueId: string }): ReactElement | null {
+interface Props {
+  venueId: string;
+  /** The venue's whole menu. Undefined while it loads. */
+  items: MenuItem[] | undefined;
+}
+
+export function CartBar({ venueId, items }: Props): ReactElement | null {
   const navigation = useNavigation();
   const { venue, lines } = useCart();
   const bottom = useBottomGap();
   const narrow = useNarrow();
   if (!venue) return null;
 
+  const pricedLines = items && venue.id === venueId ? orderable(reviewLines(lines, items)) : lines;
   const summary = dotted(
     t('cart.items', { count: countOf(lines) }),
-    formatRubles(subtotalOf(lines)),
+    formatRubles(subtotalOf(pricedLines)),
   );
   return (
     <Touch

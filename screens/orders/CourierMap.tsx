@@ -19,7 +19,7 @@ interface Props {
 export function CourierMap({ destination, courier, now }: Props): ReactElement {
   const [hasMap, setHasMap] = useState(true);
   const camera = useMemo<Camera>(
-    () => (courier ? { frame: [courier, destination] } : { centre: destination, zoom: 'street' }),
+    () => (courier ? { frame: [courier, destination] } : { centre: destination }),
     [courier, destination],
   );
 

@@ -22,7 +22,8 @@ function OrderList(): ReactElement {
   const open = useOpenOrders();
   const past = usePastOrders();
   const browseVenues = useBrowseVenues();
-  if (!past.data)
+  const pastOrders = past.data ?? [];
+  if (!past.data && !open.data?.length)
     return (
       <Page>
         <Awaiting query={past} shape="tiles" />
@@ -31,11 +32,11 @@ function OrderList(): ReactElement {
 
   // An order that has just ended may be in both replies.
   const underWay = (open.data ?? []).filter(
-    ({ id }) => !past.data.some((order) => order.id === id),
+    ({ id }) => !pastOrders.some((order) => order.id === id),
   );
   const rows = [
     ...titled(t('orders.underWay'), underWay),
-    ...titled(t('orders.history'), past.data),
+    ...titled(t('orders.history'), pastOrders),
   ];
   if (open.data && rows.length === 0) {
     return (
@@ -66,7 +67,13 @@ function OrderList(): ReactElement {
       ListHeaderComponent={
         open.data ? null : <AwaitingRest error={open.error} onRetry={open.refetch} />
       }
-      ListFooterComponent={<AwaitingPage query={past} />}
+      ListFooterComponent={
+        past.data ? (
+          <AwaitingPage query={past} />
+        ) : (
+          <AwaitingRest error={past.error} onRetry={past.refetch} />
+        )
+      }
       onEndReached={() => loadMore(past)}
       onRefresh={() => Promise.all([open.refetch(), past.refetch()])}
     />

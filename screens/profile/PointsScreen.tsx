@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { loadMore } from '@/hooks/paging';
-import { usePointsHistory } from '@/hooks/profile';
+import { usePointsHistory, useProfile } from '@/hooks/profile';
 import { useBrowseVenues } from '@/hooks/venues';
 import { t } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
@@ -20,6 +20,7 @@ import { PointsRow } from './PointsRow';
 
 export function PointsScreen(): ReactElement {
   const history = usePointsHistory();
+  const { refetch: refetchProfile } = useProfile();
   const browseVenues = useBrowseVenues();
 
   return (
@@ -52,7 +53,7 @@ export function PointsScreen(): ReactElement {
         }
         ListFooterComponent={<AwaitingPage query={history} />}
         onEndReached={() => loadMore(history)}
-        onRefresh={history.refetch}
+        onRefresh={() => Promise.all([history.refetch(), refetchProfile()])}
       />
     </Screen>
   );

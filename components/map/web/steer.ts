@@ -14,14 +14,13 @@ export interface Steering {
 type Reports = Required<Pick<CityMapProps, 'onDragStart' | 'onDragEnd'>>;
 
 /** Wider than on a phone: closer in, a map without lanes and houses stops looking like a city. */
-const ZOOMS = { city: 11, suburb: 13, downtown: 14, closestFrame: 15 };
+const ZOOMS = { suburb: 13, downtown: 14, closestFrame: 15 };
 const DOWNTOWN_M = 4000;
 const DOUBLE_TAP_MS = 250;
 
 function zoomFor(map: LeafletMap, camera: Camera): number {
   const { centre, latSpan, lngSpan } = boxOf(camera);
-  if ('zoom' in camera) {
-    if (camera.zoom === 'city') return ZOOMS.city;
+  if ('centre' in camera) {
     const downtown = Object.values(CITY_CENTRES).some((at) => distanceM(at, centre) < DOWNTOWN_M);
     return downtown ? ZOOMS.downtown : ZOOMS.suburb;
   }
