@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { Backdrop } from '@/components/Backdrop';
 import { DialogHost } from '@/components/DialogHost';
+import { preloadIconFont } from '@/components/Icon';
 import { NoticeHost } from '@/components/NoticeHost';
 import { Recovery } from '@/components/Recovery';
 import { queryClient } from '@/lib/queryClient';
@@ -15,7 +16,10 @@ import { restoreDevice } from '@/stores/device';
 
 function Kalach(): ReactElement {
   const [restored, setRestored] = useState(false);
-  useEffect(() => void restoreDevice().then(() => setRestored(true)), []);
+  useEffect(() => {
+    preloadIconFont();
+    void restoreDevice().then(() => setRestored(true));
+  }, []);
 
   if (faultySettings.length > 0) return <MissingSettings names={faultySettings} />;
   return restored ? <Navigation /> : <Backdrop />;

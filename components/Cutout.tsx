@@ -9,5 +9,12 @@ export const Cutout = memo(function Cutout({
   source: number;
   size: number;
 }): ReactElement {
-  return <Image accessibilityLabel="" source={source} style={{ width: size, height: size }} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      loading="eager"
+      source={source}
+      style={{ width: size, height: size }}
+    />
+  );
 });

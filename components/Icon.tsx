@@ -5,6 +5,11 @@ import { colors } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+/** An icon that mounts before the font has loaded renders twice, and retries a failed load. */
+export function preloadIconFont(): void {
+  Ionicons.loadFont().catch(() => undefined);
+}
+
 interface Props {
   name: IconName;
   size?: number;

@@ -4,9 +4,12 @@ import type { ReactElement, Ref } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { useBottomGap, useGutter } from '@/hooks/layout';
+import { useOffscreenRendering } from '@/hooks/motion';
 import { useOnline } from '@/hooks/online';
 import { probeConnection } from '@/lib/connection';
 import { colors } from '@/lib/theme';
+
+const DRAW_DISTANCE = 500;
 
 // Rows that arrive on top, such as a new order, are meant to be seen.
 const UNANCHORED = { disabled: true };
@@ -28,6 +31,7 @@ export function List<Row>({ onRefresh, clearance = 0, ...props }: Props<Row>): R
       keyboardShouldPersistTaps="handled"
       // A browser counts any scroll as a drag, even the list shrinking under a search.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      drawDistance={useOffscreenRendering() ? DRAW_DISTANCE : 0}
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={{
         paddingHorizontal: useGutter(),

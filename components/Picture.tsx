@@ -30,6 +30,7 @@ const Picture = memo(function Picture({
       contentFit={photo ? 'cover' : illustrationFit}
       recyclingKey={photo ?? String(illustration)}
       cachePolicy="memory-disk"
+      loading="eager"
       onError={photo ? () => setFailedUrl(photo) : undefined}
       style={[styles.ground, style]}
     />

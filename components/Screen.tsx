@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntrance } from '@/hooks/motion';
@@ -16,32 +16,37 @@ export function useTopGap(): number {
   return (useOnline() ? top : 0) + 12;
 }
 
+function EntranceView({ style, children }: ViewProps): ReactElement {
+  const opacity = useEntrance();
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
+  return (
+    <Animated.View style={[style, { opacity, transform: [{ translateY }] }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 interface Props extends PropsWithChildren {
   /** The screen draws under the status bar, and keeps its own controls clear of it. */
   bleeds?: boolean;
+  /** False for a screen that directly follows the splash screen. */
+  animated?: boolean;
 }
 
 /** Every screen's frame: backdrop, offline banner, a centred column, and room for the keyboard. */
-export function Screen({ bleeds, children }: Props): ReactElement {
+export function Screen({ bleeds, animated = true, children }: Props): ReactElement {
   const online = useOnline();
   const topGap = useTopGap();
-  const opacity = useEntrance();
-  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
+  const Column = animated ? EntranceView : View;
 
   return (
     <Backdrop>
       {!online && <OfflineBanner />}
       {/* Edge-to-edge Android no longer resizes for the keyboard, so both phones pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.clip}>
-        <Animated.View
-          style={[
-            layout.fill,
-            styles.column,
-            { paddingTop: bleeds ? 0 : topGap, opacity, transform: [{ translateY }] },
-          ]}
-        >
+        <Column style={[layout.fill, styles.column, { paddingTop: bleeds ? 0 : topGap }]}>
           {children}
-        </Animated.View>
+        </Column>
       </KeyboardAvoidingView>
     </Backdrop>
   );

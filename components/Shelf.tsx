@@ -1,13 +1,20 @@
-import type { ReactElement, Ref } from 'react';
+import { Children, type ReactElement, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { useGutter } from '@/hooks/layout';
+import { useOffscreenRendering } from '@/hooks/motion';
 
 export const SHELF_GAP = 8;
+/** Enough to fill a phone's width. */
+const INITIAL_CHILD_COUNT = 5;
 
 /** A row that scrolls sideways, out to the edges of the screen. It sits inside the gutters. */
-export function Shelf(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function Shelf({
+  children,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const gutter = useGutter();
+  const childCount = useOffscreenRendering() ? Infinity : INITIAL_CHILD_COUNT;
   return (
     <ScrollView
       horizontal
@@ -16,7 +23,9 @@ export function Shelf(props: ScrollViewProps & { ref?: Ref<ScrollView> }): React
       style={[styles.shelf, { marginHorizontal: -gutter }]}
       contentContainerStyle={{ paddingHorizontal: gutter, gap: SHELF_GAP }}
       {...props}
-    />
+    >
+      {Children.toArray(children).slice(0, childCount)}
+    </ScrollView>
   );
 }
 

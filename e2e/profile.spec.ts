@@ -47,7 +47,7 @@ test('feedback on an order names it, and keeps its text through a failure', asyn
   await app.tap('Send');
   await app.sees('Our server is having trouble.');
   await app.tap('Back');
-  await app.tap('Keep writing');
+  await app.tap('Keep editing');
 
   await network.mend();
   await app.tap('Send');

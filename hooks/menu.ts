@@ -29,7 +29,7 @@ export function useMenuOpening(venueId: string, enabled: boolean): Menu | undefi
   return (enabled && data) || undefined;
 }
 
-/** Starts the request as the finger lifts, ahead of the screen that will want it. */
+/** Starts the request before the menu screen mounts. */
 export function prefetchMenuOpening(venueId: string): void {
   if (!queryClient.getQueryData(wholeMenu(venueId).queryKey)) {
     void queryClient.prefetchQuery(menuOpening(venueId));

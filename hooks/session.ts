@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { type Customer, watchSession } from '@/lib/api/auth';
 import { t } from '@/lib/i18n';
@@ -17,7 +18,8 @@ import { useProfile } from './profile';
 
 function followSession(customer: Customer | null): void {
   if (customer) {
-    useSession.setState({ customer });
+    // Most auth events repeat the customer, and a new object would re-render every subscriber.
+    if (!shallow(customer, useSession.getState().customer)) useSession.setState({ customer });
     // Whatever failed for want of a token can now be fetched.
     void queryClient.invalidateQueries({
       queryKey: accountKey(),

@@ -2,7 +2,7 @@ import { QueryClient, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { Failure } from './failure';
-import { readCached, writeCached } from './storage/cache';
+import { readCached, takePreloaded, writeCached } from './storage/cache';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,7 +36,8 @@ async function mirrorOnDevice(event: QueryCacheNotifyEvent): Promise<void> {
   const isLive = (): boolean => queries.get(query.queryHash) === query;
 
   if (event.type === 'added') {
-    const data = await readCached(query.queryHash, schema);
+    const data =
+      takePreloaded(query.queryHash, schema) ?? (await readCached(query.queryHash, schema));
     if (isLive() && query.state.data === undefined) {
       queryClient.setQueryData(query.queryKey, data, { updatedAt: 0 });
     }

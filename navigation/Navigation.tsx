@@ -16,6 +16,7 @@ import { useCustomer } from '@/stores/session';
 
 import { links } from './links';
 import { forCustomers, preloadScreens, screens } from './screens';
+import { getStackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
 
 /** Lets the first screen finish drawing before more code is fetched. */
@@ -68,8 +69,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        // iOS's full-screen back swipe would compete with the map, the slider and the sheet.
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        screenOptions={({ navigation }) => getStackOptions(navigation.isFocused())}
         screenLayout={({ children, navigation }) => (
           <Recovery onLeave={() => navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] })}>
             {children}

@@ -1,39 +1,34 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import { Backdrop } from '@/components/Backdrop';
-import { LazyDishSheet } from '@/components/dish/useDishSheet';
 import { lazily } from '@/components/lazily';
 import { useCustomer } from '@/stores/session';
 
-const screen = <Props extends object>(load: () => Promise<ComponentType<Props>>) =>
-  lazily(load, <Backdrop />);
+type ScreenBundle = typeof import('./screenBundle');
 
-/** Every screen but Home, in the order a customer is likely to want them. */
+const createLazyScreen = <Props extends object>(
+  select: (bundle: ScreenBundle) => ComponentType<Props>,
+) => lazily(async () => select(await import('./screenBundle')), <Backdrop />);
+
 export const screens = {
-  Menu: screen(async () => (await import('@/screens/menu/MenuScreen')).MenuScreen),
-  Cart: screen(async () => (await import('@/screens/cart/CartScreen')).CartScreen),
-  SignIn: screen(async () => (await import('@/screens/auth/SignInScreen')).SignInScreen),
-  Checkout: screen(async () => (await import('@/screens/checkout/CheckoutScreen')).CheckoutScreen),
-  Order: screen(async () => (await import('@/screens/orders/OrderScreen')).OrderScreen),
-  Orders: screen(async () => (await import('@/screens/orders/OrdersScreen')).OrdersScreen),
-  Profile: screen(async () => (await import('@/screens/profile/ProfileScreen')).ProfileScreen),
-  Address: screen(async () => (await import('@/screens/address/AddressScreen')).AddressScreen),
-  FirstAddress: screen(
-    async () => (await import('@/screens/address/AddressScreen')).FirstAddressScreen,
-  ),
-  Addresses: screen(
-    async () => (await import('@/screens/address/AddressesScreen')).AddressesScreen,
-  ),
-  Points: screen(async () => (await import('@/screens/profile/PointsScreen')).PointsScreen),
-  Account: screen(async () => (await import('@/screens/profile/AccountScreen')).AccountScreen),
-  Feedback: screen(async () => (await import('@/screens/profile/FeedbackScreen')).FeedbackScreen),
+  Menu: createLazyScreen((bundle) => bundle.MenuScreen),
+  Cart: createLazyScreen((bundle) => bundle.CartScreen),
+  SignIn: createLazyScreen((bundle) => bundle.SignInScreen),
+  Checkout: createLazyScreen((bundle) => bundle.CheckoutScreen),
+  Order: createLazyScreen((bundle) => bundle.OrderScreen),
+  Orders: createLazyScreen((bundle) => bundle.OrdersScreen),
+  Profile: createLazyScreen((bundle) => bundle.ProfileScreen),
+  Address: createLazyScreen((bundle) => bundle.AddressScreen),
+  FirstAddress: createLazyScreen((bundle) => bundle.FirstAddressScreen),
+  Addresses: createLazyScreen((bundle) => bundle.AddressesScreen),
+  Points: createLazyScreen((bundle) => bundle.PointsScreen),
+  Account: createLazyScreen((bundle) => bundle.AccountScreen),
+  Feedback: createLazyScreen((bundle) => bundle.FeedbackScreen),
 };
 
-/** Fetches the rest of the app in the background, so that a tap finds it ready, even in a tunnel. */
+/** Loads the screens in the background, so that navigation needs no network. */
 export async function preloadScreens(): Promise<void> {
-  for (const part of [screens.Menu, LazyDishSheet, ...Object.values(screens)]) {
-    await part.preload().catch(() => undefined);
-  }
+  await Promise.allSettled(Object.values(screens).map((screen) => screen.preload()));
 }
 
 /** Shows a guest the sign-in in this screen's place, so that they land where they were going. */

@@ -1,6 +1,6 @@
 import { dropSession } from '@/lib/api/auth';
 import { queryClient } from '@/lib/queryClient';
-import { clearCache } from '@/lib/storage/cache';
+import { clearCache, preloadCache } from '@/lib/storage/cache';
 
 import { useAddressChoice } from './address';
 import { useCart } from './cart';
@@ -14,7 +14,8 @@ const personal = [useSession, useAddressChoice, useGuest, useCheckoutInput];
 const shopping = [useCart, usePendingOrder];
 
 export async function restoreDevice(): Promise<void> {
-  await Promise.all([...personal, ...shopping, useLanguageChoice].map((store) => store.restore()));
+  const stores = [...personal, ...shopping, useLanguageChoice];
+  await Promise.all([...stores.map((store) => store.restore()), preloadCache()]);
 }
 
 /**

@@ -5,9 +5,7 @@ import { addToCart } from '@/stores/addToCart';
 import type { MenuItem, Venue } from '@domain/catalogue';
 import { buildLine } from '@domain/lines';
 
-import { lazily } from '../lazily';
-
-export const LazyDishSheet = lazily(async () => (await import('./DishSheet')).DishSheet);
+import { DishSheet } from './DishSheet';
 
 export interface DishActions {
   open: (item: MenuItem) => void;
@@ -33,6 +31,6 @@ export function useDishSheet(venue: Venue): { actions: DishActions; sheet: React
 
   return {
     actions,
-    sheet: item && <LazyDishSheet venue={venue} item={item} onClose={() => setItem(null)} />,
+    sheet: item && <DishSheet venue={venue} item={item} onClose={() => setItem(null)} />,
   };
 }

@@ -51,9 +51,7 @@ export class Network {
   async airplaneMode(on: boolean) {
     if (on) {
       await this.page.waitForFunction(() =>
-        performance
-          .getEntriesByType('resource')
-          .some(({ name }) => name.includes('FeedbackScreen')),
+        performance.getEntriesByType('resource').some(({ name }) => name.includes('screenBundle')),
       );
     }
     await this.page.context().setOffline(on);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import { readCached, writeCached } from './cache';
+import { clearCache, preloadCache, readCached, takePreloaded, writeCached } from './cache';
 import { durableStorage } from './durable';
 
 const ANDROID_ROOM = 6_000_000;
@@ -51,4 +51,21 @@ test('eviction goes on after the index is corrupted', async () => {
   await AsyncStorage.setItem('kalach.cacheIndex', '{"version":1,"da');
   await writeCached('second', kilobytes(1800));
   expect(await Promise.all(['first', 'second'].map(isCached))).toEqual([false, true]);
+});
+
+describe('a preloaded entry', () => {
+  beforeEach(async () => {
+    await writeCached('profile', 'Anna');
+    await preloadCache();
+  });
+
+  test('is returned synchronously, once', () => {
+    expect(takePreloaded('profile', z.string())).toBe('Anna');
+    expect(takePreloaded('profile', z.string())).toBeUndefined();
+  });
+
+  test('is removed when the cache is cleared', async () => {
+    await clearCache();
+    expect(takePreloaded('profile', z.string())).toBeUndefined();
+  });
 });

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import { encodeEntry, readEntry } from './entries';
+import { decodeEntry, encodeEntry, readEntry } from './entries';
 
 // Android holds 6 MB in all, and cannot read back a value over 2 MB.
 const BUDGET_BYTES = 3_500_000;
 const MAX_ENTRY_BYTES = 1_900_000;
+
+const MAX_PRELOADED_ENTRIES = 30;
+const MAX_PRELOADED_ENTRY_BYTES = 50_000;
 
 const PREFIX = 'kalach.cache.';
 const INDEX_KEY = 'kalach.cacheIndex';
@@ -33,6 +36,26 @@ async function rebuildIndex(): Promise<Index> {
   return entries.map(([key, text]) => ({ key, bytes: byteLength(text ?? '') }));
 }
 
+const preloadedTextByKey = new Map<string, string | null>();
+
+/** Reads the newest small entries into memory, so that the first screen renders with its data. */
+export const preloadCache = (): Promise<void> =>
+  inTurn(async () => {
+    const index = (await readEntry(INDEX_KEY, indexSchema)) ?? [];
+    const keys = index
+      .filter(({ bytes }) => bytes <= MAX_PRELOADED_ENTRY_BYTES)
+      .slice(-MAX_PRELOADED_ENTRIES)
+      .map(({ key }) => key);
+    for (const [key, text] of await AsyncStorage.multiGet(keys)) preloadedTextByKey.set(key, text);
+  });
+
+/** Returns a preloaded entry once. Later reads go to storage, which may hold a newer value. */
+export function takePreloaded<T>(name: string, schema: z.ZodType<T>): T | undefined {
+  const text = preloadedTextByKey.get(PREFIX + name);
+  preloadedTextByKey.delete(PREFIX + name);
+  return decodeEntry(text, schema);
+}
+
 export const readCached = <T>(name: string, schema: z.ZodType<T>): Promise<T | undefined> =>
   readEntry(PREFIX + name, schema);
 
@@ -56,5 +79,7 @@ export const writeCached = (name: string, data: unknown): Promise<void> =>
     await AsyncStorage.setItem(key, text);
   });
 
-export const clearCache = (): Promise<void> =>
-  inTurn(async () => AsyncStorage.multiRemove([INDEX_KEY, ...(await cachedKeys())]));
+export function clearCache(): Promise<void> {
+  preloadedTextByKey.clear();
+  return inTurn(async () => AsyncStorage.multiRemove([INDEX_KEY, ...(await cachedKeys())]));
+}

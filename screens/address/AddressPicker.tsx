@@ -70,7 +70,7 @@ export function AddressPicker({ edited, onDone }: Props): ReactElement {
   }
 
   return (
-    <Screen>
+    <Screen animated={onDone !== undefined}>
       <View style={[styles.top, { paddingHorizontal }]}>
         <PickerHeader
           city={pinCity ?? draft.city}

@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement | null {
   if (!address) return null;
 
   return (
-    <Screen>
+    <Screen animated={false}>
       <View style={[styles.top, { paddingHorizontal }]}>
         <HomeHeader address={address} />
         <SearchField

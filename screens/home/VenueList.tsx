@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Placeholder } from '@/components/Placeholder';
 import { Heading } from '@/components/Text';
 import { useNow } from '@/hooks/clock';
 import { useFavouriteIds } from '@/hooks/favourites';
+import { prefetchMenuOpening } from '@/hooks/menu';
 import { useOnline } from '@/hooks/online';
 import { loadMore } from '@/hooks/paging';
 import { useVenues } from '@/hooks/venues';
@@ -22,6 +23,16 @@ import { Offers } from './Offers';
 import { OrdersUnderWay } from './OrdersUnderWay';
 import { UsualDishes } from './UsualDishes';
 import { VenueCard } from './VenueCard';
+
+/** Excludes cards that only scroll past. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 500, itemVisiblePercentThreshold: 30 };
+
+function prefetchVisibleMenus({ viewableItems }: { viewableItems: ViewToken<Venue>[] }): void {
+  for (const { item } of viewableItems) {
+    // `item` is undefined if the list shrank during `minimumViewTime`.
+    if (item) prefetchMenuOpening(item.id);
+  }
+}
 
 export const VenueList = memo(function VenueList({ address }: { address: Address }): ReactElement {
   const navigation = useNavigation();
@@ -82,6 +93,8 @@ export const VenueList = memo(function VenueList({ address }: { address: Address
       }
       ListEmptyComponent={query.data ? empty : <Awaiting query={query} shape="covers" />}
       ListFooterComponent={<AwaitingPage query={query} />}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={prefetchVisibleMenus}
       onEndReached={() => loadMore(query)}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     />

@@ -65,7 +65,11 @@ export function useMenuScroll(rows: MenuRow[]): MenuScroll {
       if (index < 0) return;
       jump.current = { landedAt: null };
       position.setState({ categoryId: categoryIdOf(rows[index]) });
-      await list.current?.scrollToIndex({ index, viewOffset: -(barHeight.current + CHIPS_HEIGHT) });
+      await list.current?.scrollToIndex({
+        index,
+        animated: false,
+        viewOffset: -(barHeight.current + CHIPS_HEIGHT),
+      });
       jump.current = { landedAt: list.current?.getAbsoluteLastScrollOffset() ?? 0 };
     },
     onScroll({ nativeEvent: { contentOffset } }) {

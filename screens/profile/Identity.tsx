@@ -25,9 +25,7 @@ export function Identity({ email }: { email: string }): ReactElement {
         <Heading variant="title" numberOfLines={2}>
           {name ?? t('profile.hello')}
         </Heading>
-        <Caption numberOfLines={1} ellipsizeMode="middle">
-          {email}
-        </Caption>
+        <Caption numberOfLines={2}>{email}</Caption>
       </View>
       <IconButton
         icon="pencil"

@@ -9,7 +9,7 @@ import { POINTS_EARN_PERCENT } from '@domain/totals';
 import { placeOrder } from './orders';
 import { createVenue, removeVenue } from './venues';
 
-export const freshEmail = (): string => `${randomUUID()}@kalach.test`;
+export const freshEmail = (): string => `${randomUUID().slice(-12)}@kalach.test`;
 
 export const createCustomer = (): Promise<Customer> => signInByCode(freshEmail());
 
