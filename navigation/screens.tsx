@@ -4,10 +4,10 @@ import { Backdrop } from '@/components/Backdrop';
 import { lazily } from '@/components/lazily';
 import { useCustomer } from '@/stores/session';
 
-type ScreenBundle = typeof import('./screenBundle');
+import type * as screenBundle from './screenBundle';
 
 const createLazyScreen = <Props extends object>(
-  select: (bundle: ScreenBundle) => ComponentType<Props>,
+  select: (bundle: typeof screenBundle) => ComponentType<Props>,
 ) => lazily(async () => select(await import('./screenBundle')), <Backdrop />);
 
 export const screens = {
