@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { advanceTo, deliver, emitPosition } from '@/dev/backOffice';
 import { fakeNotifier } from '@/dev/fakeNotifier';
 import { waitForCode } from '@/dev/mail';
+import { supabase } from '@/lib/api/client';
 import { chooseAddress } from '@/stores/address';
 import { addLine } from '@/stores/cart';
 import { useGuest } from '@/stores/guest';
@@ -158,6 +159,25 @@ describe('for a customer with 500 points', () => {
     await screen.findByDisplayValue('+7 999 123-45-67');
     await pressControl('Back');
     expect(await screen.findByText('Nearest to you')).toBeOnTheScreen();
+  });
+
+  test('pull to refresh updates the points balance', async () => {
+    launchApp('points');
+    await screen.findByText('+500');
+    await deliver((await placeOrder(customer, menu)).id);
+
+    act(() => screen.getByTestId('points').props.refreshControl.props.onRefresh());
+    expect(await screen.findByText('580')).toBeOnTheScreen();
+  });
+
+  test('returning to the foreground resumes token refresh', async () => {
+    const startAutoRefresh = jest.spyOn((await supabase()).auth, 'startAutoRefresh');
+    launchApp();
+    await screen.findByText('Nearest to you');
+
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    act(() => emitAppState('active'));
+    await waitFor(() => expect(startAutoRefresh).toHaveBeenCalled());
   });
 
   test("tracking shows the courier's distance", async () => {

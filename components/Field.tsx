@@ -4,6 +4,7 @@ import {
   StyleSheet,
   TextInput,
   type TextInputProps,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -15,6 +16,9 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Caption } from './Text';
+
+const MIN_HEIGHT = 50;
+const MAX_FONT_SCALE = 1.4;
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   /** Stands in the empty field, and moves above the text once there is some. */
@@ -39,6 +43,8 @@ export function Field({
 }: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const labelRaised = Boolean(input.value || input.multiline) && !labelFades;
+  const { fontScale } = useWindowDimensions();
+  const minHeight = MIN_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
 
   return (
     <View style={[styles.field, style]}>
@@ -63,7 +69,7 @@ export function Field({
             placeholderTextColor={colors.muted}
             selectionColor={colors.goldDark}
             keyboardAppearance="dark"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...input}
             onFocus={(event) => {
               setFocused(true);
@@ -73,7 +79,12 @@ export function Field({
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={[styles.input, labelRaised && styles.lowered, input.multiline && styles.tall]}
+            style={[
+              styles.input,
+              { minHeight },
+              labelRaised && styles.lowered,
+              input.multiline && styles.tall,
+            ]}
           />
         </View>
         {trailing}
@@ -106,7 +117,6 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', top: 5, left: 0, right: 0, fontSize: 12, pointerEvents: 'none' },
   // The frame shows the focus, so the browser's own outline is not needed.
   input: {
-    minHeight: 50,
     width: '100%',
     paddingHorizontal: 0,
     paddingVertical: 0,

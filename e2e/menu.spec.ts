@@ -1,3 +1,6 @@
+import { EXTRAS } from '@/supabase/tests/support/samples';
+import { changeDish } from '@/supabase/tests/support/venues';
+
 import { expect, test } from './support/test';
 
 test('check 4: a dish from another venue asks to clear the cart, and then stands alone', async ({
@@ -102,4 +105,38 @@ test('a photo that fails gives way to the illustration', async ({ app, openVenue
     app.part('dish').filter({ hasText: name }).locator('img').last();
   await expect(pictureOf('Soup')).toHaveAttribute('src', /borscht/);
   await expect(pictureOf('Tea')).toHaveAttribute('src', /favicon/);
+});
+
+test('a tap outside the sheet closes it', async ({ app, page, kitchen }) => {
+  await app.open(`/venue/${kitchen.venue.id}`);
+  await app.tap('Add Pizza');
+  await app.choose('Large +200 ₽');
+  await page.getByTestId('sheet-backdrop').tap({ position: { x: 195, y: 10 } });
+  await expect(app.role('dialog', 'Pizza')).toBeHidden();
+});
+
+test('a required group with no choice disables Add', async ({ app, openVenue }) => {
+  const optionGroups = [{ ...EXTRAS, required: true }];
+  const { venue } = await openVenue({ dishes: [{ name: 'Toast', price: 200, optionGroups }] });
+  await app.open(`/venue/${venue.id}`);
+  await app.tap('Add Toast');
+  await expect(app.button('Add, 200 ₽')).toBeDisabled();
+  await app.role('checkbox', 'Cheese +50 ₽').tap();
+  await expect(app.button('Add, 250 ₽')).toBeEnabled();
+});
+
+test("the sheet reopens with the options of the dish's cart line", async ({ app, kitchen }) => {
+  await app.open(`/venue/${kitchen.venue.id}`);
+  await app.tap('Add Pizza');
+  await app.choose('Large +200 ₽');
+  await app.tap('Add, 700 ₽');
+  await expect(app.role('dialog', 'Pizza')).toBeHidden();
+  await app.tap('Add Pizza');
+  await expect(app.role('radio', 'Large +200 ₽')).toBeChecked();
+});
+
+test('the cart bar uses current prices', async ({ app, kitchen }) => {
+  await changeDish(kitchen.dish('Pie'), { price: 1100 });
+  await app.open(`/venue/${kitchen.venue.id}`, { cart: [kitchen, { Pie: 2 }] });
+  await expect(app.part('cart-bar')).toContainText('2 items · 2,200 ₽');
 });

@@ -3,6 +3,7 @@ import { createCustomerWithPoints, ledgerOf } from '@/supabase/tests/support/cus
 import { placeOrder } from '@/supabase/tests/support/orders';
 import { kmNorth } from '@/supabase/tests/support/venues';
 
+import { silence } from './support/network';
 import { expect, test } from './support/test';
 
 const minutesFromNow = (minutes: number) => new Date(Date.now() + minutes * 60_000);
@@ -107,4 +108,24 @@ test('it polls only while on show and unfinished, and at once on return', async 
   await app.sees('Order delivered');
   expect(polls()).toBe(before + 1);
   expect(await pollsInHalfAMinute()).toBe(0);
+});
+
+test('no second poll starts while one is in flight', async ({
+  app,
+  page,
+  network,
+  customer,
+  kitchen,
+}) => {
+  const order = await placeOrder(customer, kitchen);
+  await network.spoil(silence, 'order-status');
+  const getPollCount = network.count('order-status');
+  await app.open(`/order/${order.id}`, { customer });
+
+  // The request times out after 12 s, which is past the 10 s polling interval.
+  await page.waitForEvent('requestfailed', {
+    timeout: 60_000,
+    predicate: (request) => request.url().includes('order-status'),
+  });
+  expect(getPollCount()).toBe(1);
 });

@@ -27,6 +27,7 @@ export const address = {
         'Search for the nearest metro station or your district, so we can find venues near you.',
     },
     haveAccount: 'I already have an account',
+    tryAnother: 'Try another address',
     unknownStreet: 'We do not know this street yet. Check the spelling, or show us where it is.',
     notListed: 'Not on the list?',
     keepAsTyped: {
@@ -96,6 +97,7 @@ export const address = {
       withoutMap: 'Найдите ближайшее метро или свой район, и мы подберём заведения рядом.',
     },
     haveAccount: 'У меня уже есть аккаунт',
+    tryAnother: 'Укажите другой адрес',
     unknownStreet: 'Такой улицы мы пока не знаем. Проверьте название или покажите, где она.',
     notListed: 'Нет в списке?',
     keepAsTyped: {

@@ -58,7 +58,7 @@ export const checkout = {
       cash: 'Наличными',
       card_on_delivery: 'Картой курьеру',
     },
-    changeFrom: 'Сдача с… (необязательно)',
+    changeFrom: 'Сдача с суммы (если нужна)',
     bill: {
       subtotal: 'Блюда',
       discount: 'Скидка',

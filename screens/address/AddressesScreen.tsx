@@ -91,7 +91,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>): React
                 </View>
                 <IconButton
                   bare
-                  icon="pencil-outline"
+                  icon="create-outline"
                   label={t('address.edit', { line })}
                   onPress={() => navigation.navigate('Address', { addressId: address.id })}
                 />

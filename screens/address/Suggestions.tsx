@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AwaitingRest } from '@/components/Awaiting';
 import { Callout } from '@/components/Callout';
 import { LinkRow } from '@/components/LinkRow';
+import { Placeholder } from '@/components/Placeholder';
 import { dotted } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { placeName } from '@/lib/placeName';
@@ -39,8 +40,14 @@ export function Suggestions({
   if (!search.data || (!answered && (search.isPaused || suggestions.length === 0))) {
     return <AwaitingRest error={search.error} onRetry={search.refetch} />;
   }
-  if (search.data.outsideZone)
-    return <Callout tone="danger" text={t('trouble.refusal.outside_zone')} />;
+  if (search.data.outsideZone) {
+    return (
+      <>
+        <Callout tone="danger" text={t('trouble.refusal.outside_zone')} />
+        <Placeholder picture="no-venues" title={t('address.tryAnother')} />
+      </>
+    );
+  }
 
   const means = hasMap ? 'withMap' : 'withoutMap';
 

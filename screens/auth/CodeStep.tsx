@@ -15,6 +15,9 @@ import { getSecondsUntilResend, requestCode, submitCode } from './codeRequest';
 
 const CODE_LENGTH = 6;
 
+const isWrongCode = (error: Error | null): boolean =>
+  error instanceof Failure && error.reason === 'wrong_code';
+
 export function CodeStep({ email }: { email: string }): ReactElement {
   const [code, setCode] = useState('');
   const seconds = getSecondsUntilResend(email, useNow(1000));
@@ -22,7 +25,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
   const check = useMutation({
     mutationFn: (digits: string) => submitCode(email, digits),
     onError(error) {
-      if (error instanceof Failure && error.reason === 'wrong_code') setCode('');
+      if (isWrongCode(error)) setCode('');
     },
   });
   const resend = useMutation({
@@ -45,7 +48,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
     <>
       <Attempt
         isPending={check.isPending || resend.isPending}
-        error={check.error ?? resend.error}
+        error={isWrongCode(check.error) ? null : (check.error ?? resend.error)}
       />
       <Button
         label={t('auth.signIn')}
@@ -68,6 +71,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
         label={t('auth.code')}
         icon="keypad-outline"
         value={code}
+        error={isWrongCode(check.error) ? t('trouble.failure.wrong_code') : undefined}
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={enter}

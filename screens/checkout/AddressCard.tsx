@@ -34,7 +34,7 @@ export const AddressCard = memo(function AddressCard({ address, eta }: Props): R
         />
       </View>
       <FieldButton
-        icon="pencil"
+        icon="create-outline"
         label={t('address.edit', { line })}
         onPress={() => navigation.navigate('Address', { addressId: address.id })}
       />

@@ -25,10 +25,11 @@ export function Identity({ email }: { email: string }): ReactElement {
         <Heading variant="title" numberOfLines={2}>
           {name ?? t('profile.hello')}
         </Heading>
-        <Caption numberOfLines={2}>{email}</Caption>
+        {/* The zero-width space lets a long address wrap at the @. */}
+        <Caption numberOfLines={2}>{email.replace('@', '\u200b@')}</Caption>
       </View>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         label={t('profile.edit')}
         onPress={() => navigation.navigate('Account')}
       />

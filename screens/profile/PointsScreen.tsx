@@ -20,7 +20,7 @@ import { PointsRow } from './PointsRow';
 
 export function PointsScreen(): ReactElement {
   const history = usePointsHistory();
-  const { refetch: refetchProfile } = useProfile();
+  const profile = useProfile();
   const browseVenues = useBrowseVenues();
 
   return (
@@ -33,7 +33,8 @@ export function PointsScreen(): ReactElement {
         renderItem={({ item }) => <PointsRow entry={item} style={styles.entry} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <BalanceCard />
+            {/* When neither query has data, the list shows the failure once. */}
+            {(profile.data || history.data || history.isLoading) && <BalanceCard />}
             <Text color={colors.muted}>
               {t('points.rules', { earn: POINTS_EARN_PERCENT, cap: POINTS_CAP_PERCENT })}
             </Text>
@@ -53,7 +54,7 @@ export function PointsScreen(): ReactElement {
         }
         ListFooterComponent={<AwaitingPage query={history} />}
         onEndReached={() => loadMore(history)}
-        onRefresh={() => Promise.all([history.refetch(), refetchProfile()])}
+        onRefresh={() => Promise.all([history.refetch(), profile.refetch()])}
       />
     </Screen>
   );
