@@ -2,7 +2,7 @@ import { createPromo, expirePromo, orderCount } from '@/supabase/tests/support/o
 import { withOption } from '@/supabase/tests/support/samples';
 import { changeDish, changeVenue, type TestVenue } from '@/supabase/tests/support/venues';
 
-import { badGateway, lostReply, reply } from './support/network';
+import { badGateway, lostReply, reply, unreachable } from './support/network';
 import { expect, test } from './support/test';
 
 const NOT_PLACED = 'Order not placed, try again';
@@ -143,7 +143,11 @@ test.describe('when the order commits and its reply is lost', () => {
     await app.open('/cart', { customer, cart: [kitchen, { Pie: 2 }] });
     await app.tap(/^Checkout/);
     await expect(app.button(/^Place order/)).toBeEnabled();
-    await network.spoil(lostReply);
+    // The connection drops at `place-order`. An earlier failure would disable the button.
+    await network.spoil(async (route) => {
+      await network.spoil(unreachable);
+      await lostReply(route);
+    }, 'place-order');
     await app.tap(/^Place order/);
     await app.sees(NOT_PLACED);
   });

@@ -3,7 +3,7 @@ import { createCustomerWithPoints, ledgerOf } from '@/supabase/tests/support/cus
 import { placeOrder } from '@/supabase/tests/support/orders';
 import { kmNorth } from '@/supabase/tests/support/venues';
 
-import { silence } from './support/network';
+import { silence, unreachable } from './support/network';
 import { expect, test } from './support/test';
 
 const minutesFromNow = (minutes: number) => new Date(Date.now() + minutes * 60_000);
@@ -128,4 +128,16 @@ test('no second poll starts while one is in flight', async ({
     predicate: (request) => request.url().includes('order-status'),
   });
   expect(getPollCount()).toBe(1);
+});
+
+test('tracking works when the map fails to load', async ({ app, page, customer, kitchen }) => {
+  const order = await placeOrder(customer, kitchen);
+  await advanceTo(order.id, 'en_route');
+  await emitPosition(order.id, kmNorth(order.addressSnapshot, 2));
+  await page.route('**/PlatformMap-*.js', unreachable);
+  const mapFailure = page.waitForEvent('requestfailed');
+  await app.open(`/order/${order.id}`, { customer });
+
+  await mapFailure;
+  await app.sees('2.0 km away', 'Courier on the way');
 });
