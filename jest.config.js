@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = {
   '^@domain/(.*)$': '<rootDir>/supabase/functions/_shared/domain/$1',
   '^@/(.*)$': '<rootDir>/$1',
@@ -31,6 +33,8 @@ const node = (displayName, folders) => ({
 });
 
 module.exports = {
+  // All workers share one database.
+  maxWorkers: Math.min(availableParallelism(), 3),
   testTimeout: 60_000,
   projects: [
     phone('ios'),

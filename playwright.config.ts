@@ -1,11 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { launchOptions, PHONE } from './dev/browser';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  // All workers share one database.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Generous, so that a busy machine fails nothing. Speed is the benchmark's business.
