@@ -188,16 +188,34 @@ describe('for a customer with 500 points', () => {
     expect(await screen.findByText(/km away/)).toBeOnTheScreen();
   });
 
-  test('a status event shows a notice that opens the order', async () => {
-    const onStatus = jest.spyOn(fakeNotifier, 'onStatus').mockReturnValue(() => {});
-    const order = await placeOrder(customer, menu);
-    launchApp();
-    await waitFor(() => expect(onStatus).toHaveBeenCalled());
+  describe('a status event', () => {
+    let onStatus;
+    let order;
 
-    await deliver(order.id);
-    const [emitStatus] = onStatus.mock.lastCall;
-    emitStatus({ orderId: order.id, orderNumber: order.number, status: 'delivered' });
-    await pressControl('View order');
-    expect(await screen.findByText(/80\spoints earned/)).toBeOnTheScreen();
+    beforeEach(async () => {
+      onStatus = jest.spyOn(fakeNotifier, 'onStatus').mockReturnValue(() => {});
+      order = await placeOrder(customer, menu);
+    });
+
+    async function emitDeliveredEvent() {
+      await waitFor(() => expect(onStatus).toHaveBeenCalled());
+      await deliver(order.id);
+      const [emitStatus] = onStatus.mock.lastCall;
+      emitStatus({ orderId: order.id, orderNumber: order.number, status: 'delivered' });
+    }
+
+    test('shows a notice that opens the order', async () => {
+      launchApp();
+      await emitDeliveredEvent();
+      await pressControl('View order');
+      expect(await screen.findByText(/80\spoints earned/)).toBeOnTheScreen();
+    });
+
+    test("shows no notice on the order's own screen", async () => {
+      launchApp(`order/${order.id}`);
+      await emitDeliveredEvent();
+      await screen.findByText(/80\spoints earned/);
+      expect(screen.queryByText('View order')).toBeNull();
+    });
   });
 });

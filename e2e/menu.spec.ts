@@ -1,5 +1,5 @@
 import { EXTRAS } from '@/supabase/tests/support/samples';
-import { changeDish } from '@/supabase/tests/support/venues';
+import { changeDish, changeVenue } from '@/supabase/tests/support/venues';
 
 import { expect, test } from './support/test';
 
@@ -139,4 +139,10 @@ test('the cart bar uses current prices', async ({ app, kitchen }) => {
   await changeDish(kitchen.dish('Pie'), { price: 1100 });
   await app.open(`/venue/${kitchen.venue.id}`, { cart: [kitchen, { Pie: 2 }] });
   await expect(app.part('cart-bar')).toContainText('2 items · 2,200 ₽');
+});
+
+test('the cart bar says when the venue is closed', async ({ app, kitchen }) => {
+  await changeVenue(kitchen, { isOpen: false });
+  await app.open(`/venue/${kitchen.venue.id}`, { cart: [kitchen, { Pie: 1 }] });
+  await expect(app.part('cart-bar')).toContainText('Temporarily closed');
 });

@@ -5,6 +5,7 @@ import { dotted } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { showNotice } from '@/lib/notice';
 import { loadNotifier, type StatusEvent } from '@/lib/notifier';
+import type { StackParams } from '@/lib/routes';
 import { useCustomer } from '@/stores/session';
 
 import { refreshOrders } from './orders';
@@ -23,6 +24,10 @@ export function useStatusNotices(): void {
   const announce = useEffectEvent(({ orderId, orderNumber, status }: StatusEvent) => {
     refreshOrders();
     void refreshTracking(orderId);
+
+    const route = navigation.getState()?.routes.at(-1);
+    if (route?.name === 'Order' && (route.params as StackParams['Order']).orderId === orderId)
+      return;
     showNotice(dotted(t('orders.number', { number: orderNumber }), t(`orders.status.${status}`)), {
       label: t('orders.view'),
       onPress: () => navigation.navigate('Order', { orderId }),

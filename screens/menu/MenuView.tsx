@@ -107,7 +107,7 @@ export function MenuView({ menu, dishId, rest }: Props): ReactElement {
         onScroll={onScroll}
         onLoad={() => dishId && jumpTo(dishId)}
       />
-      <CartBar venueId={venue.id} items={rest ? undefined : menu.items} />
+      <CartBar menuVenue={venue} items={rest ? undefined : menu.items} />
       {sheet}
     </>
   );
