@@ -10,6 +10,7 @@ import { probeConnection } from '@/lib/connection';
 import { colors } from '@/lib/theme';
 
 const DRAW_DISTANCE = 500;
+const NO_ROWS: never[] = [];
 
 // Rows that arrive on top, such as a new order, are meant to be seen.
 const UNANCHORED = { disabled: true };
@@ -22,12 +23,14 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'onRefresh'> {
 }
 
 /** A recycling list between the gutters, which can be pulled to refresh. */
-export function List<Row>({ onRefresh, clearance = 0, ...props }: Props<Row>): ReactElement {
+export function List<Row>({ data, onRefresh, clearance = 0, ...props }: Props<Row>): ReactElement {
   const online = useOnline();
   const pull = useMutation({ mutationFn: online ? onRefresh : probeConnection });
 
   return (
     <FlashList
+      // FlashList's viewability timer throws if `data` has become undefined.
+      data={data ?? NO_ROWS}
       keyboardShouldPersistTaps="handled"
       // A browser counts any scroll as a drag, even the list shrinking under a search.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
