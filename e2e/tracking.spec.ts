@@ -79,35 +79,44 @@ test('a late order says so, and an old position shows its age', async ({
   await app.sees('Running late', 'Courier last seen 5 min ago');
 });
 
-test('it polls only while on show and unfinished, and at once on return', async ({
-  app,
-  page,
-  network,
-  customer,
-  kitchen,
-}) => {
-  const order = await placeOrder(customer, kitchen);
-  const polls = network.count('order-status');
-  async function pollsInHalfAMinute() {
-    const before = polls();
+test.describe('status polling', () => {
+  let orderId: string;
+
+  test.beforeEach(async ({ app, page, customer, kitchen }) => {
+    orderId = (await placeOrder(customer, kitchen)).id;
+    await page.clock.install();
+    const firstPoll = page.waitForResponse(/order-status/);
+    await app.open(`/order/${orderId}`, { customer });
+    await firstPoll;
+  });
+
+  test('stops while another screen covers the order', async ({ app, page, network }) => {
+    await app.tap('Send feedback on this order');
+    await app.sees('How can we do better?');
+
+    const getPollCount = network.count('order-status');
     await page.clock.runFor('00:30');
-    return polls() - before;
-  }
-  await page.clock.install();
-  const firstPoll = page.waitForResponse(/order-status/);
-  await app.open(`/order/${order.id}`, { customer });
-  await firstPoll;
+    expect(getPollCount()).toBe(0);
+  });
 
-  await app.tap('Send feedback on this order');
-  await app.sees('How can we do better?');
-  expect(await pollsInHalfAMinute()).toBe(0);
+  test('resumes on return without waiting for a timer', async ({ app, page, network }) => {
+    await app.tap('Send feedback on this order');
+    await app.sees('How can we do better?');
+    await page.clock.pauseAt(Date.now() + 5000);
 
-  await deliver(order.id);
-  const before = polls();
-  await app.tap('Back');
-  await app.sees('Order delivered');
-  expect(polls()).toBe(before + 1);
-  expect(await pollsInHalfAMinute()).toBe(0);
+    const getPollCount = network.count('order-status');
+    await app.tap('Back');
+    await expect.poll(getPollCount).toBe(1);
+  });
+
+  test('stops once the order is delivered', async ({ app, page, network }) => {
+    await deliver(orderId);
+    await app.sees('Order delivered');
+
+    const getPollCount = network.count('order-status');
+    await page.clock.runFor('00:30');
+    expect(getPollCount()).toBe(0);
+  });
 });
 
 test('no second poll starts while one is in flight', async ({
