@@ -17,12 +17,12 @@ const INDEX_KEY = 'kalach.cacheIndex';
 const indexSchema = z.array(z.object({ key: z.string(), bytes: z.number() }));
 type Index = z.infer<typeof indexSchema>;
 
-let lastChange: Promise<void> = Promise.resolve();
+let lastOperation: Promise<void> = Promise.resolve();
 
-/** Changes share the index, so they take turns. A failed one only loses a copy of server data. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  lastChange = lastChange.then(change).catch(() => undefined);
-  return lastChange;
+/** Operations share the index, so they run serially. A failure only loses a copy of server data. */
+function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  lastOperation = lastOperation.then(operation).catch(() => undefined);
+  return lastOperation;
 }
 
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
@@ -40,7 +40,7 @@ const preloadedTextByKey = new Map<string, string | null>();
 
 /** Reads the newest small entries into memory, so that the first screen renders with its data. */
 export const preloadCache = (): Promise<void> =>
-  inTurn(async () => {
+  enqueueOperation(async () => {
     const index = (await readEntry(INDEX_KEY, indexSchema)) ?? [];
     const keys = index
       .filter(({ bytes }) => bytes <= MAX_PRELOADED_ENTRY_BYTES)
@@ -60,7 +60,7 @@ export const readCached = <T>(name: string, schema: z.ZodType<T>): Promise<T | u
   readEntry(PREFIX + name, schema);
 
 export const writeCached = (name: string, data: unknown): Promise<void> =>
-  inTurn(async () => {
+  enqueueOperation(async () => {
     const key = PREFIX + name;
     const text = encodeEntry(data);
     const bytes = byteLength(text);
@@ -81,5 +81,7 @@ export const writeCached = (name: string, data: unknown): Promise<void> =>
 
 export function clearCache(): Promise<void> {
   preloadedTextByKey.clear();
-  return inTurn(async () => AsyncStorage.multiRemove([INDEX_KEY, ...(await cachedKeys())]));
+  return enqueueOperation(async () =>
+    AsyncStorage.multiRemove([INDEX_KEY, ...(await cachedKeys())]),
+  );
 }

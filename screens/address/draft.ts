@@ -112,10 +112,10 @@ function pick(
 }
 
 function movePin({ words, anchor, query }: Draft, pin: Pin): Partial<Draft> {
-  const wordsHold =
+  const keepsWords =
     words !== null && (!anchor || distanceM(anchor.point, pin.point) <= anchor.radiusM);
-  const naming = wordsHold ? { query } : { query: '', words: null };
-  return { ...naming, pin, dragging: false, searching: false };
+  const textChanges = keepsWords ? { query } : { query: '', words: null };
+  return { ...textChanges, pin, dragging: false, searching: false };
 }
 
 function changesFor(draft: Draft, event: DraftEvent): Partial<Draft> {
