@@ -8,6 +8,7 @@ import { queryClient } from '@/lib/queryClient';
 import { refreshChosenAddress } from '@/stores/address';
 import { signOut } from '@/stores/device';
 import { useCustomer, useSession } from '@/stores/session';
+import { resumeCart } from '@/stores/suspendedCart';
 import { Refused } from '@domain/refusal';
 
 import { accountKey } from './accountQuery';
@@ -18,6 +19,7 @@ import { useProfile } from './profile';
 
 function followSession(customer: Customer | null): void {
   if (customer) {
+    resumeCart(customer.id);
     // Most auth events repeat the customer, and a new object would re-render every subscriber.
     if (!shallow(customer, useSession.getState().customer)) useSession.setState({ customer });
     // Whatever failed for want of a token can now be fetched.

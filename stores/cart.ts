@@ -12,11 +12,9 @@ import {
 
 import { createStored } from './stored';
 
-export const useCart = createStored(
-  'cart',
-  z.object({ venue: venueSchema.nullable(), lines: z.array(lineSchema) }),
-  { venue: null, lines: [] },
-);
+export const cartSchema = z.object({ venue: venueSchema.nullable(), lines: z.array(lineSchema) });
+
+export const useCart = createStored('cart', cartSchema, { venue: null, lines: [] });
 
 export function fillCart(venue: Venue | null, lines: Line[]): void {
   useCart.setState({ venue: lines.length > 0 ? venue : null, lines });

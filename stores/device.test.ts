@@ -9,6 +9,7 @@ import { useGuest } from './guest';
 import { useLanguageChoice } from './language';
 import { reserveOrderKey, usePendingOrder } from './pendingOrder';
 import { useSession } from './session';
+import { useSuspendedCart } from './suspendedCart';
 
 // The fixture is what phones hold. It is never edited: a new format gets a new one, and a migration.
 test('everything stored in format 1 opens whole', async () => {
@@ -25,6 +26,7 @@ test('everything stored in format 1 opens whole', async () => {
     usePendingOrder,
     useLanguageChoice,
     useCheckoutInput,
+    useSuspendedCart,
   ];
   expect(stores.map((store) => store.getState())).toEqual(
     Object.values(formatOne).map(({ data }) => data),

@@ -9,23 +9,32 @@ import { useGuest } from './guest';
 import { useLanguageChoice } from './language';
 import { usePendingOrder } from './pendingOrder';
 import { useSession } from './session';
+import { suspendCart, useSuspendedCart } from './suspendedCart';
 
-const personal = [useSession, useAddressChoice, useGuest, useCheckoutInput];
-const shopping = [useCart, usePendingOrder];
+const accountStores = [
+  useSession,
+  useAddressChoice,
+  useGuest,
+  useCheckoutInput,
+  useCart,
+  usePendingOrder,
+];
 
 export async function restoreDevice(): Promise<void> {
-  const stores = [...personal, ...shopping, useLanguageChoice];
+  const stores = [...accountStores, useSuspendedCart, useLanguageChoice];
   await Promise.all([...stores.map((store) => store.restore()), preloadCache()]);
 }
 
 /**
- * Removes the account's data from the device. An `expired` session keeps the cart and the chosen
- * address's id, so that signing in again resumes the same order.
+ * Removes the account's data from the device. An `expired` session suspends the cart and keeps the
+ * chosen address's id, so that the same customer can sign in again and resume the order.
  */
 export async function signOut({ expired }: { expired?: boolean } = {}): Promise<void> {
   const { chosen, previousId } = useAddressChoice.getState();
+  const { customer } = useSession.getState();
+  if (expired && customer) suspendCart(customer.id);
   await dropSession();
-  for (const store of expired ? personal : [...personal, ...shopping]) store.reset();
+  for (const store of accountStores) store.reset();
   if (expired) useAddressChoice.setState({ previousId: chosen?.id ?? previousId });
   // Even the public queries tell where the customer lives and what they eat.
   queryClient.clear();
