@@ -6,6 +6,7 @@ import { useDialog } from '@/stores/dialog';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { EntranceView } from './EntranceView';
 import { IconDisc } from './IconDisc';
 import { layout } from './layout';
 import { ModalLayer } from './ModalLayer';
@@ -25,7 +26,7 @@ export function DialogHost(): ReactElement | null {
 
   return (
     <ModalLayer label={title} onClose={() => answer(false)}>
-      <View style={[layout.centre, styles.container]}>
+      <EntranceView style={[layout.centre, styles.container]}>
         <View style={[styles.dialog, { borderColor: INTENTS[intent].color }]}>
           <ScrollView contentContainerStyle={styles.content}>
             <View style={layout.centre}>
@@ -55,7 +56,7 @@ export function DialogHost(): ReactElement | null {
             {no ? <Button kind="quiet" label={no} onPress={() => answer(false)} /> : null}
           </ScrollView>
         </View>
-      </View>
+      </EntranceView>
     </ModalLayer>
   );
 }

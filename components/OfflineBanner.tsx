@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '@/hooks/announcement';
 import { t } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
 
@@ -12,7 +11,6 @@ import { Text } from './Text';
 
 export function OfflineBanner(): ReactElement {
   const { top } = useSafeAreaInsets();
-  useAnnouncement(t('trouble.offline'));
   return (
     <View role="alert" style={[layout.tightRow, styles.banner, { paddingTop: top + 7 }]}>
       <Icon name="cloud-offline-outline" size={16} color={colors.warning} />

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Animated, KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useEntrance } from '@/hooks/motion';
 import { useOnline } from '@/hooks/online';
 import { COLUMN_WIDTH } from '@/lib/theme';
 
 import { Backdrop } from './Backdrop';
+import { EntranceView } from './EntranceView';
 import { layout } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -14,16 +14,6 @@ import { OfflineBanner } from './OfflineBanner';
 export function useTopGap(): number {
   const { top } = useSafeAreaInsets();
   return (useOnline() ? top : 0) + 12;
-}
-
-function EntranceView({ style, children }: ViewProps): ReactElement {
-  const opacity = useEntrance();
-  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
-  return (
-    <Animated.View style={[style, { opacity, transform: [{ translateY }] }]}>
-      {children}
-    </Animated.View>
-  );
 }
 
 interface Props extends PropsWithChildren {

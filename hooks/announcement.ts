@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `text` whenever it changes. Phones ignore `role="alert"`. */
-export function useAnnouncement(text: string): void {
+export function useAnnouncement(text: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
+    if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
 import { Recovery } from '@/components/Recovery';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useOnline } from '@/hooks/online';
 import { usePendingOrderLookup } from '@/hooks/placement';
 import { useSessionSync } from '@/hooks/session';
@@ -50,6 +51,7 @@ function SignInAndReturn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
 /** The work that goes on whichever screen is showing. */
 function Background(): null {
   const online = useOnline();
+  useAnnouncement(online ? null : t('trouble.offline'));
   useSessionSync();
   usePendingOrderLookup();
   useStatusNotices();
