@@ -11,6 +11,7 @@ import { venueNameOf } from '@/lib/wording';
 import { ask } from '@/stores/dialog';
 import { reserveOrderKey, settlePendingOrder, usePendingOrder } from '@/stores/pendingOrder';
 import { useCustomer } from '@/stores/session';
+import { addressDetailsSchema } from '@domain/address';
 import type { Order, Placement } from '@domain/order';
 import { Refused } from '@domain/refusal';
 
@@ -21,7 +22,7 @@ import { requote } from './quote';
 
 type OrderRequest = Omit<Placement, 'idempotencyKey'>;
 
-const ADDRESS_FIELDS = ['line', 'apartment', 'entrance', 'floor', 'comment'] as const;
+const ADDRESS_FIELDS = ['line', ...addressDetailsSchema.keyof().options] as const;
 
 /** False when a reused idempotency key returned an order that was placed with other details. */
 function matchesRequest(order: Order, request: OrderRequest): boolean {

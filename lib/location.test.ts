@@ -28,3 +28,12 @@ test('disabled location services give null', async () => {
   getCurrentPositionAsync.mockRejectedValueOnce(new Error('Location services are disabled'));
   expect(await getDevicePosition()).toBeNull();
 });
+
+test('a position request that never resolves gives null after the timeout', async () => {
+  jest.useFakeTimers();
+  getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+  const position = getDevicePosition();
+  await jest.advanceTimersByTimeAsync(12_000);
+  jest.useRealTimers();
+  expect(await position).toBeNull();
+});

@@ -1,5 +1,5 @@
 // Every screen but Home, as one lazy bundle. With a bundle per screen, the web build would load
-// their shared libraries at launch. Inline requires still evaluate each screen on first use.
+// their shared libraries at launch. Inline requires evaluate those on first use.
 
 export { AddressesScreen } from '@/screens/address/AddressesScreen';
 export { AddressScreen, FirstAddressScreen } from '@/screens/address/AddressScreen';

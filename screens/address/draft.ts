@@ -111,10 +111,10 @@ function pick(
     : { ...named, camera: closeUp(point), pin: { point, origin: 'suggestion', exact } };
 }
 
-function movePin({ words, anchor, query }: Draft, pin: Pin): Partial<Draft> {
+function movePin({ words, anchor }: Draft, pin: Pin): Partial<Draft> {
   const keepsWords =
     words !== null && (!anchor || distanceM(anchor.point, pin.point) <= anchor.radiusM);
-  const textChanges = keepsWords ? { query } : { query: '', words: null };
+  const textChanges = keepsWords ? {} : { query: '', words: null };
   return { ...textChanges, pin, dragging: false, searching: false };
 }
 

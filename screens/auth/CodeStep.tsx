@@ -37,6 +37,8 @@ export function CodeStep({ email }: { email: string }): ReactElement {
     },
   });
 
+  const hasWrongCode = isWrongCode(check.error);
+
   function enter(text: string): void {
     // A pasted code may come with spaces, or with the sentence around it.
     const digits = (/\d{6}/.exec(text)?.[0] ?? text.replace(/\D/g, '')).slice(0, CODE_LENGTH);
@@ -48,7 +50,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
     <>
       <Attempt
         isPending={check.isPending || resend.isPending}
-        error={isWrongCode(check.error) ? null : (check.error ?? resend.error)}
+        error={hasWrongCode ? null : (check.error ?? resend.error)}
       />
       <Button
         label={t('auth.signIn')}
@@ -71,7 +73,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
         label={t('auth.code')}
         icon="keypad-outline"
         value={code}
-        error={isWrongCode(check.error) ? t('trouble.failure.wrong_code') : undefined}
+        error={hasWrongCode ? t('trouble.failure.wrong_code') : undefined}
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={enter}
